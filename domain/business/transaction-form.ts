@@ -1,0 +1,33 @@
+import {
+  parseNote,
+  validateTransactionDate,
+  type TransactionDraft,
+} from '@/domain/business/transaction';
+import type { IsoDate } from '@/domain/dates/iso-date';
+import { acceptField, combineFields, type FormResult } from '@/domain/field-result';
+import { formatEditableAmount, parseAmount } from '@/domain/money';
+import type { NumberFormat } from '@/domain/numbers/format-number';
+
+export type TransactionFormValues = Omit<TransactionDraft, 'amount' | 'note'> & {
+  amountText: string;
+  noteText: string;
+};
+
+export function createFormValues(draft: TransactionDraft): TransactionFormValues {
+  const { type, amount, categoryId, date, note } = draft;
+  return { type, categoryId, date, amountText: formatEditableAmount(amount), noteText: note ?? '' };
+}
+
+export function parseTransactionForm(
+  values: TransactionFormValues,
+  currentDate: IsoDate,
+  format: NumberFormat,
+): FormResult<TransactionDraft> {
+  return combineFields({
+    type: acceptField(values.type),
+    categoryId: acceptField(values.categoryId),
+    amount: parseAmount(values.amountText, { format }),
+    date: validateTransactionDate(values.date, currentDate),
+    note: parseNote(values.noteText),
+  });
+}

@@ -1,0 +1,13 @@
+/** Counts Unicode code points, as SQLite's length() does. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Joins the non-empty `parts` with the middle dot used in row summaries. */
+export function joinDetails(parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function findLongestText(texts: string[]): string {
+  return texts.reduce((longest, text) => (text.length > longest.length ? text : longest), '');
+}
