@@ -71,3 +71,10 @@ export function moveRangeStart({ endDate }: DateRange, startDate: IsoDate): Date
 export function moveRangeEnd({ startDate }: DateRange, endDate: IsoDate): DateRange {
   return { startDate: endDate < startDate ? endDate : startDate, endDate };
 }
+
+/** Returns the smallest range that contains `range` and `date`. */
+export function extendDateRange(range: DateRange | undefined, date: IsoDate): DateRange {
+  if (range === undefined) return { startDate: date, endDate: date };
+  if (date < range.startDate) return { ...range, startDate: date };
+  return date > range.endDate ? { ...range, endDate: date } : range;
+}

@@ -1,4 +1,11 @@
-export type HistoryCategory = 'calc' | 'business' | 'finance';
+export const HISTORY_CATEGORIES = ['calc', 'business', 'finance'] as const;
+export type HistoryCategory = (typeof HISTORY_CATEGORIES)[number];
+
+export const HISTORY_CATEGORY_LABELS: Record<HistoryCategory, string> = {
+  calc: 'Calculations',
+  business: 'Business',
+  finance: 'Finance',
+};
 
 export const FINANCE_TOOLS = [
   'emi',

@@ -1,3 +1,5 @@
+import { Decimal } from 'decimal.js';
+
 import {
   formatTrimmedNumber,
   groupDigits,
@@ -24,6 +26,9 @@ const INTERNATIONAL_MAGNITUDES: Magnitude[] = [
 
 const MAGNITUDE_DECIMALS = 2;
 
+/** From here on, a count of crores is too long for an axis. */
+const MIN_EXPONENT_FORM_VALUE = 1e13;
+
 function findMagnitude(value: number, format: NumberFormat): Magnitude | undefined {
   const magnitudes =
     format.currencySymbol === RUPEE_SYMBOL ? INDIAN_MAGNITUDES : INTERNATIONAL_MAGNITUDES;
@@ -36,6 +41,7 @@ function formatMultiple(multiple: number, format: NumberFormat): string {
 
 /** Formats a chart axis value: 1250000 → `12.5L`. */
 export function formatCompactNumber(value: number, format: NumberFormat): string {
+  if (value >= MIN_EXPONENT_FORM_VALUE) return new Decimal(value.toPrecision(3)).toExponential();
   const magnitude = findMagnitude(value, format);
   if (!magnitude) return formatMultiple(value, format);
   return formatMultiple(value / magnitude.size, format) + magnitude.abbreviation;

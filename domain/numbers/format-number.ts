@@ -11,11 +11,15 @@ export const MINUS_SIGN = '−';
 /** The decimal digits that a double holds reliably. Later digits are binary residue. */
 const DOUBLE_PRECISION_DIGITS = 15;
 
+export function convertToDecimal(value: number | Decimal): Decimal {
+  return typeof value === 'number'
+    ? new Decimal(value.toPrecision(DOUBLE_PRECISION_DIGITS))
+    : value;
+}
+
 /** Rounds half away from zero, ignoring binary residue: 0.575 → 0.58. */
 export function roundHalfUp(value: number | Decimal, decimals: number): Decimal {
-  const decimalValue =
-    typeof value === 'number' ? new Decimal(value.toPrecision(DOUBLE_PRECISION_DIGITS)) : value;
-  return decimalValue.toDecimalPlaces(decimals, Decimal.ROUND_HALF_UP);
+  return convertToDecimal(value).toDecimalPlaces(decimals, Decimal.ROUND_HALF_UP);
 }
 
 /** Groups the first run of digits in `numberText`: `1234567.891` → `12,34,567.891`. */

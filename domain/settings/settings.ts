@@ -1,5 +1,7 @@
+import { acceptField, rejectField, type FieldResult } from '@/domain/field-result';
 import { RUPEE_SYMBOL } from '@/domain/numbers/format-number';
 import { parseRate } from '@/domain/numbers/parse-number';
+import { countCharacters } from '@/domain/text';
 import {
   isBoolean,
   isNumber,
@@ -14,6 +16,8 @@ export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export const ANGLE_MODES = ['deg', 'rad'] as const;
 export type AngleMode = (typeof ANGLE_MODES)[number];
+
+export const ANGLE_MODE_LABELS: Record<AngleMode, string> = { deg: 'Degrees', rad: 'Radians' };
 
 export const DECIMALS_OPTIONS = [0, 1, 2, 3, 4];
 
@@ -38,8 +42,20 @@ export const DEFAULT_SETTINGS: Settings = {
 /** The stored form of one setting: its key and its value as JSON, or null when it is unset. */
 export type StoredSetting = readonly [key: string, jsonValue: string | null];
 
+const MAX_CURRENCY_SYMBOL_LENGTH = 4;
+
+export function parseCurrencySymbol(text: string): FieldResult<string> {
+  const symbol = text.trim();
+  if (symbol === '' || countCharacters(symbol) > MAX_CURRENCY_SYMBOL_LENGTH) {
+    return rejectField(`Enter 1 to ${MAX_CURRENCY_SYMBOL_LENGTH} characters`);
+  }
+  return /[\d+−-]/.test(symbol)
+    ? rejectField('Leave out digits, plus and minus')
+    : acceptField(symbol);
+}
+
 function isCurrencySymbol(value: unknown): value is string {
-  return isString(value) && value.trim() !== '';
+  return isString(value) && parseCurrencySymbol(value).ok;
 }
 
 function isRate(value: unknown): value is number {

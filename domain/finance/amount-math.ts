@@ -1,0 +1,16 @@
+import { MONTHS_PER_YEAR } from '@/domain/dates/date-range';
+import { convertToDecimal } from '@/domain/numbers/format-number';
+
+export function getMonthlyRate(annualRatePct: number): number {
+  return annualRatePct / MONTHS_PER_YEAR / 100;
+}
+
+/** Returns (1 + rate)^periodCount − 1, without the cancellation that loses digits at small rates. */
+export function calculateGrowth(rate: number, periodCount: number): number {
+  return Math.expm1(periodCount * Math.log1p(rate));
+}
+
+/** Subtracts without exposing binary residue: in doubles, 100.1 − 100 is 0.09999999999999432. */
+export function subtractAmounts(minuend: number, subtrahend: number): number {
+  return convertToDecimal(minuend).minus(convertToDecimal(subtrahend)).toNumber();
+}
