@@ -1,20 +1,21 @@
 import type { SqlExecutor } from '@/database/connection';
 import { combineConditions, createCondition } from '@/database/sql-condition';
 import { createTransactionCondition } from '@/database/transaction-filter';
-import type { Totals } from '@/domain/business/totals';
 import type {
   Transaction,
   TransactionFilter,
   TransactionType,
 } from '@/domain/business/transaction';
+import { BATCH_SIZE, type ProgressListener } from '@/domain/progress';
 
 export type TransactionPage = {
   limit: number;
   /** The last transaction of the previous page. */
   after?: Pick<Transaction, 'date' | 'createdAt' | 'sequence'>;
+  isOldestFirst?: boolean;
 };
 
-export const SELECT_TRANSACTIONS_SQL = `
+const SELECT_TRANSACTIONS_SQL = `
   SELECT id, type, amount, categoryId, date, note, createdAt, updatedAt, sequence,
     (SELECT name FROM categories WHERE categories.id = categoryId) AS categoryName
   FROM transactions`;
@@ -39,36 +40,75 @@ export async function selectLastSavedTransaction(
   return transaction ?? null;
 }
 
+/** Returns the earliest `updatedAt` after `timestamp`, with one index lookup for each type. */
+export async function selectFirstSaveAfter(
+  executor: SqlExecutor,
+  timestamp: number,
+): Promise<number | null> {
+  const { savedAt } = await executor.selectRow<{ savedAt: number | null }>(
+    `SELECT min(updatedAt) AS savedAt FROM transactions
+     WHERE type IN ('sale', 'expense', 'purchase') AND updatedAt > ?`,
+    [timestamp],
+  );
+  return savedAt;
+}
+
 export function selectTransactionPage(
   executor: SqlExecutor,
   filter: TransactionFilter,
-  { limit, after }: TransactionPage,
+  { limit, after, isOldestFirst }: TransactionPage,
 ): Promise<Transaction[]> {
+  const [comparison, direction] = isOldestFirst ? ['>', 'ASC'] : ['<', 'DESC'];
   const conditions = [createTransactionCondition(filter)];
   if (after) {
     const { date, createdAt, sequence } = after;
     conditions.unshift(
-      createCondition('(date, createdAt, sequence) < (?, ?, ?)', date, createdAt, sequence),
+      createCondition(
+        `(date, createdAt, sequence) ${comparison} (?, ?, ?)`,
+        date,
+        createdAt,
+        sequence,
+      ),
     );
   }
   const where = combineConditions(conditions);
   return executor.selectRows(
     `${SELECT_TRANSACTIONS_SQL} WHERE ${where.sql}
-     ORDER BY date DESC, createdAt DESC, sequence DESC LIMIT ?`,
+     ORDER BY date ${direction}, createdAt ${direction}, sequence ${direction} LIMIT ?`,
     [...where.parameters, limit],
   );
 }
 
-export function selectTotals(executor: SqlExecutor, filter: TransactionFilter): Promise<Totals> {
+export async function countTransactions(
+  executor: SqlExecutor,
+  filter: TransactionFilter,
+): Promise<number> {
   const where = createTransactionCondition(filter);
-  return executor.selectRow(
-    `SELECT
-       coalesce(sum(amount) FILTER (WHERE type = 'sale'), 0) AS sales,
-       coalesce(sum(amount) FILTER (WHERE type = 'expense'), 0) AS expenses,
-       coalesce(sum(amount) FILTER (WHERE type = 'purchase'), 0) AS purchases,
-       count(*) FILTER (WHERE type = 'sale') AS saleCount,
-       count(*) AS transactionCount
-     FROM transactions WHERE ${where.sql}`,
-    where.parameters,
-  );
+  const sql = `SELECT count(*) AS rowCount FROM transactions WHERE ${where.sql}`;
+  const { rowCount } = await executor.selectRow<{ rowCount: number }>(sql, where.parameters);
+  return rowCount;
+}
+
+type PageVisitor = { onPage: (page: Transaction[]) => void; onProgress: ProgressListener };
+
+/** Visits the matching transactions oldest first, one page in memory at a time. Returns their count. */
+export async function scanTransactions(
+  executor: SqlExecutor,
+  filter: TransactionFilter,
+  { onPage, onProgress }: PageVisitor,
+): Promise<number> {
+  const rowCount = await countTransactions(executor, filter);
+  let after: Transaction | undefined;
+
+  for (let offset = 0; offset < rowCount; offset += BATCH_SIZE) {
+    const page = await selectTransactionPage(executor, filter, {
+      limit: BATCH_SIZE,
+      after,
+      isOldestFirst: true,
+    });
+    after = page.at(-1);
+    onPage(page);
+    onProgress((offset + page.length) / rowCount);
+  }
+  return rowCount;
 }

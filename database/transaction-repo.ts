@@ -2,13 +2,16 @@ import type { Database, SqlExecutor, SqlValue } from '@/database/connection';
 import { insertHistoryEntry } from '@/database/history-repo';
 import type { RowIdentitySource } from '@/database/row-identity';
 import {
+  selectFirstSaveAfter,
   selectLastSavedTransaction,
-  selectTotals,
   selectTransaction,
   selectTransactionPage,
   type TransactionPage,
 } from '@/database/transaction-queries';
-import type { Totals } from '@/domain/business/totals';
+import { selectDailyTotals, selectPeriodSums, selectTotals } from '@/database/transaction-totals';
+import type { PeriodUnit } from '@/domain/business/period';
+import type { PeriodSum } from '@/domain/business/summary';
+import type { DailyTotals, Totals } from '@/domain/business/totals';
 import {
   buildTransactionSearchText,
   type Transaction,
@@ -20,15 +23,20 @@ import {
   buildTransactionEntry,
   type TransactionChange,
 } from '@/domain/business/transaction-history';
+import type { DateRange } from '@/domain/dates/date-range';
 
 /** Each write commits together with its history entry. */
 export type TransactionRepo = {
   findTransaction: (id: string) => Promise<Transaction | null>;
   /** Returns the transaction of `type` that was added or edited last. */
   findLastSavedTransaction: (type: TransactionType) => Promise<Transaction | null>;
+  /** Returns the time of the first add or edit after `timestamp` that is still in the ledger. */
+  findFirstSaveAfter: (timestamp: number) => Promise<number | null>;
   /** Returns one page of the matching transactions, newest first. */
   listTransactions: (filter: TransactionFilter, page: TransactionPage) => Promise<Transaction[]>;
   getTotals: (filter: TransactionFilter) => Promise<Totals>;
+  listDailyTotals: (dateRange: DateRange) => Promise<DailyTotals[]>;
+  listPeriodSums: (unit: PeriodUnit, filter: TransactionFilter) => Promise<PeriodSum[]>;
   addTransaction: (draft: TransactionDraft) => Promise<Transaction>;
   updateTransaction: (id: string, draft: TransactionDraft) => Promise<Transaction>;
   deleteTransaction: (id: string) => Promise<void>;
@@ -73,8 +81,11 @@ export function createTransactionRepo(
   return {
     findTransaction: (id) => selectTransaction(database, id),
     findLastSavedTransaction: (type) => selectLastSavedTransaction(database, type),
+    findFirstSaveAfter: (timestamp) => selectFirstSaveAfter(database, timestamp),
     listTransactions: (filter, page) => selectTransactionPage(database, filter, page),
     getTotals: (filter) => selectTotals(database, filter),
+    listDailyTotals: (dateRange) => selectDailyTotals(database, dateRange),
+    listPeriodSums: (unit, filter) => selectPeriodSums(database, unit, filter),
 
     addTransaction: (draft) =>
       database.runTransaction(async (executor) => {

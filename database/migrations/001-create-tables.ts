@@ -32,7 +32,7 @@ export const CREATE_TABLES_SQL = `
   CREATE INDEX transactions_for_totals ON transactions (date, type, categoryId, amount);
 
   CREATE TABLE history (
-    sequence INTEGER PRIMARY KEY,
+    sequence INTEGER PRIMARY KEY AUTOINCREMENT,
     id TEXT NOT NULL UNIQUE,
     category TEXT NOT NULL CHECK (category IN ('calc', 'business', 'finance')),
     tool TEXT NOT NULL,

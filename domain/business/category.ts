@@ -4,6 +4,7 @@ import { countCharacters } from '@/domain/text';
 
 export type CategoryDraft = { name: string; type: TransactionType };
 export type Category = CategoryDraft & { id: string; createdAt: number };
+export type CategoryUsage = Category & { transactionCount: number };
 
 export const DEFAULT_CATEGORY_NAME = 'General';
 

@@ -1,3 +1,4 @@
+import type { IsoDate } from '@/domain/dates/iso-date';
 import { asMinorUnits, type MinorUnits } from '@/domain/money';
 
 /** The sums of a set of transactions. */
@@ -9,7 +10,9 @@ export type Totals = {
   transactionCount: number;
 };
 
-type Amounts = Pick<Totals, 'sales' | 'expenses' | 'purchases'>;
+export type DailyTotals = Totals & { date: IsoDate };
+
+export type Amounts = Pick<Totals, 'sales' | 'expenses' | 'purchases'>;
 
 export function calculateCosts({ expenses, purchases }: Amounts): MinorUnits {
   return asMinorUnits(expenses + purchases);

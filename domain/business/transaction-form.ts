@@ -1,7 +1,10 @@
+import type { Category } from '@/domain/business/category';
 import {
   parseNote,
   validateTransactionDate,
+  type Transaction,
   type TransactionDraft,
+  type TransactionType,
 } from '@/domain/business/transaction';
 import type { IsoDate } from '@/domain/dates/iso-date';
 import { acceptField, combineFields, type FormResult } from '@/domain/field-result';
@@ -12,6 +15,18 @@ export type TransactionFormValues = Omit<TransactionDraft, 'amount' | 'note'> & 
   amountText: string;
   noteText: string;
 };
+
+export type DefaultCategoryIds = Record<TransactionType, string | null>;
+
+/** Returns the category last used for `type` or, before its first transaction, its first category. */
+export function selectDefaultCategoryId(
+  type: TransactionType,
+  categories: Category[],
+  lastSaved: Transaction | null,
+): string | null {
+  if (lastSaved) return lastSaved.categoryId;
+  return categories.find((category) => category.type === type)?.id ?? null;
+}
 
 export function createFormValues(draft: TransactionDraft): TransactionFormValues {
   const { type, amount, categoryId, date, note } = draft;

@@ -14,6 +14,12 @@ export const TRANSACTION_TYPE_LABELS: Record<TransactionType, string> = {
   purchase: 'Purchase',
 };
 
+export const TRANSACTION_TYPE_PLURAL_LABELS: Record<TransactionType, string> = {
+  sale: 'Sales',
+  expense: 'Expenses',
+  purchase: 'Purchases',
+};
+
 const MAX_NOTE_LENGTH = 200;
 
 /** The fields of a transaction that the user enters. */

@@ -1,0 +1,90 @@
+import {
+  getCategoryNameKey,
+  parseCategoryName,
+  UNCATEGORISED_NAME,
+} from '@/domain/business/category';
+import {
+  CSV_COLUMNS,
+  unescapeFormula,
+  type CsvColumn,
+  type ImportedRow,
+} from '@/domain/business/csv/csv-format';
+import {
+  createImportFailure,
+  type ImportError,
+  type ImportFailure,
+} from '@/domain/business/csv/import-error';
+import type { CsvRecord } from '@/domain/business/csv/read-records';
+import { parseNote, TRANSACTION_TYPES, type TransactionType } from '@/domain/business/transaction';
+import type { IsoDate } from '@/domain/dates/iso-date';
+import { acceptField, combineFields, rejectField, type FieldResult } from '@/domain/field-result';
+import { parseAmount } from '@/domain/money';
+
+export type DateCellParser = (cell: string) => FieldResult<IsoDate>;
+
+const UNCATEGORISED_KEY = getCategoryNameKey(UNCATEGORISED_NAME);
+
+/** Returns the trimmed cell, or an empty string when the file or the row lacks `column`. */
+export function getCell({ cells }: CsvRecord, columnNames: string[], column: CsvColumn): string {
+  return cells[columnNames.indexOf(column)]?.trim() ?? '';
+}
+
+function parseType(cell: string): FieldResult<TransactionType> {
+  const singularName = cell.toLowerCase().replace(/s$/, '');
+  const type = TRANSACTION_TYPES.find((candidate) => candidate === singularName);
+  return type ? acceptField(type) : rejectField('Use sale, expense or purchase');
+}
+
+function parseCategory(cell: string): FieldResult<string | null> {
+  const isUncategorised = cell === '' || getCategoryNameKey(cell) === UNCATEGORISED_KEY;
+  return isUncategorised ? acceptField(null) : parseCategoryName(unescapeFormula(cell), []);
+}
+
+/** Detects a cell that an unquoted delimiter has split, as in the amount `1,250.50`. */
+function hasSplitCell({ cells }: CsvRecord, columnNames: string[]): boolean {
+  const extraCells = cells.slice(columnNames.length);
+  if (extraCells.length === 0) return false;
+
+  const cellAfterAmount = cells[columnNames.indexOf('amount') + 1] ?? '';
+  return extraCells.some((cell) => cell.trim() !== '') || /^\d{1,3}(\.\d+)?$/.test(cellAfterAmount);
+}
+
+function findStructureMessage(record: CsvRecord, columnNames: string[]): string | null {
+  if (record.hasQuoteError) return 'A quotation mark (") is misplaced or never closed';
+  if (!hasSplitCell(record, columnNames)) return null;
+  return 'This row has more cells than the heading row. Put quotes around a value that contains a comma';
+}
+
+export function parseRecord(
+  record: CsvRecord,
+  columnNames: string[],
+  parseDateCell: DateCellParser,
+): { ok: true; row: ImportedRow } | ImportFailure {
+  const { line } = record;
+  const structureMessage = findStructureMessage(record, columnNames);
+  if (structureMessage)
+    return createImportFailure({ code: 'malformedRow', line, message: structureMessage });
+
+  const readCell = (column: CsvColumn) => getCell(record, columnNames, column);
+  const { input, errors } = combineFields({
+    date: parseDateCell(readCell('date')),
+    type: parseType(readCell('type')),
+    category: parseCategory(readCell('category')),
+    amount: parseAmount(readCell('amount')),
+    note: parseNote(unescapeFormula(readCell('note'))),
+  });
+  if (input) {
+    const { date, type, category, amount, note } = input;
+    return { ok: true, row: { date, type, categoryName: category, amount, note } };
+  }
+
+  return {
+    ok: false,
+    errors: CSV_COLUMNS.flatMap((column): ImportError[] => {
+      const message = errors[column];
+      return message
+        ? [{ code: 'invalidValue', line, column, value: readCell(column), message }]
+        : [];
+    }),
+  };
+}
