@@ -1,0 +1,55 @@
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon } from '@/components/ui/Icon';
+import { LIST_ROW_GAP } from '@/components/ui/ListRow';
+import { RADII } from '@/constants/layout';
+import { useTheme } from '@/context/ThemeContext';
+
+const ACTION_WIDTH = 88;
+
+type SwipeToDeleteProps = {
+  /** Identifies the item. A list recycles this component for other items. */
+  itemId: string;
+  onDelete: () => void;
+  children: ReactNode;
+};
+
+export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps) {
+  const { colors } = useTheme();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  useLayoutEffect(() => {
+    swipeableRef.current?.reset();
+  }, [itemId]);
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      rightThreshold={ACTION_WIDTH}
+      // Deleting on release, not after the animation, when the row could show another item.
+      onSwipeableWillOpen={onDelete}
+      // The row is still here only if the deletion failed.
+      onSwipeableOpen={() => swipeableRef.current?.close()}
+      renderRightActions={() => (
+        <View style={[styles.action, { backgroundColor: colors.errorContainer }]}>
+          <Icon name="delete" color="error" />
+        </View>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: LIST_ROW_GAP,
+    marginBottom: LIST_ROW_GAP,
+    borderRadius: RADII.row,
+  },
+});
