@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { ChartFrame, getBareChartProps } from '@/components/charts/ChartFrame';
+import type { ChartSeries } from '@/components/charts/ChartLegend';
+import { ChartMarks } from '@/components/charts/ChartMarks';
+import { useTheme } from '@/context/ThemeContext';
+import { listSipYears, type SipInput } from '@/domain/finance/sip';
+import { formatMoney } from '@/domain/money';
+import { calculateAxisScale } from '@/domain/numbers/axis-scale';
+import { useNumberFormat } from '@/hooks/useNumberFormat';
+
+export const GROWTH_CHART_SERIES = {
+  invested: { label: 'Invested', color: 'primary' },
+  returns: { label: 'Returns', color: 'success' },
+} satisfies Record<string, ChartSeries>;
+
+const BAR_WIDTH_RATIO = 0.7;
+const MAX_BAR_WIDTH = 40;
+
+/** The value of a SIP at the end of each year, split into the amount invested and its returns. */
+export const GrowthChart = memo(function GrowthChart(input: SipInput) {
+  const { colors } = useTheme();
+  const format = useNumberFormat();
+  const years = listSipYears(input);
+  const values = years.map(({ maturityValue }) => maturityValue);
+  const scale = calculateAxisScale(values);
+  const summary = `Growth chart: from ${formatMoney(Math.min(...values), format)} in year 1 to ${formatMoney(Math.max(...values), format)} in year ${years.length}`;
+
+  function renderPlot(plotWidth: number) {
+    if (plotWidth === 0) return null;
+    const slotWidth = plotWidth / years.length;
+    const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_RATIO);
+
+    return (
+      <ChartMarks>
+        <BarChart
+          {...getBareChartProps(scale, plotWidth)}
+          disablePress
+          stackData={years.map(({ investedAmount, estimatedReturns }) => ({
+            stacks: [
+              { value: investedAmount, color: colors[GROWTH_CHART_SERIES.invested.color] },
+              { value: estimatedReturns, color: colors[GROWTH_CHART_SERIES.returns.color] },
+            ],
+          }))}
+          barWidth={barWidth}
+          spacing={slotWidth - barWidth}
+          initialSpacing={(slotWidth - barWidth) / 2}
+        />
+      </ChartMarks>
+    );
+  }
+
+  return (
+    <View accessible role="img" aria-label={summary}>
+      <ChartFrame
+        scale={scale}
+        slotLabels={years.map((_, index) => String(index + 1))}
+        renderPlot={renderPlot}
+      />
+    </View>
+  );
+});
