@@ -20,10 +20,10 @@ export const TYPOGRAPHY = {
   titleMedium: { fontFamily: bold, fontSize: 20, lineHeight: 28 },
   titleSmall: { fontFamily: semiBold, fontSize: 15, lineHeight: 22 },
   bodyLarge: { fontFamily: medium, fontSize: 16, lineHeight: 24 },
-  bodyMedium: { fontFamily: medium, fontSize: 14, lineHeight: 21 },
+  bodyMedium: { fontFamily: medium, fontSize: 14, lineHeight: 21, letterSpacing: 0.1 },
   labelLarge: { fontFamily: semiBold, fontSize: 14, lineHeight: 20 },
   labelMedium: { fontFamily: semiBold, fontSize: 13, lineHeight: 20 },
-  labelSmall: { fontFamily: medium, fontSize: 12, lineHeight: 18 },
+  labelSmall: { fontFamily: medium, fontSize: 12, lineHeight: 18, letterSpacing: 0.15 },
   overline: {
     fontFamily: semiBold,
     fontSize: 12,

@@ -14,7 +14,7 @@ for (const viewport of VIEWPORTS) {
     const variantName = `${viewport.width}x${viewport.height}-${colorScheme}`;
 
     test.describe(variantName, () => {
-      test.use({ viewport, colorScheme });
+      test.use({ viewport, colorScheme, deviceScaleFactor: 2 });
 
       for (const flow of ALL_FLOWS) {
         test(flow.name, ({ app, page }) =>

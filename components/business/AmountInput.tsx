@@ -79,7 +79,7 @@ export function AmountInput({ ref, text, error, autoFocus, onChangeText }: Amoun
 const styles = StyleSheet.create({
   container: { marginTop: SPACING.xs, marginBottom: -SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  symbol: { flexGrow: 1, flexShrink: 0 },
+  symbol: { flexGrow: 1, flexShrink: 0, paddingTop: SPACING.md },
   input: {
     flexGrow: 1,
     flexShrink: 1,

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/layout';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
-const RECENT_LINE_HEIGHT = 36;
+const RECENT_LINE_HEIGHT = 32;
 
 /** A lower display uses smaller text and leaves the recent lines to their button. */
 const MIN_FULL_HEIGHT = 160;

@@ -1,3 +1,4 @@
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,7 +12,8 @@ import { useCalculatorInput } from '@/hooks/calculator/useCalculatorInput';
 import { useKeyHaptic } from '@/hooks/calculator/useKeyHaptic';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
-const MIN_WIDTH_FOR_LEDGER_ICON = 320;
+/** In a narrower row the chips give up their padding and their icon. */
+const MIN_FULL_WIDTH = 350;
 
 export function DisplayActions() {
   const { calculatorStore } = useStores();
@@ -20,6 +22,8 @@ export function DisplayActions() {
   const { pressKey } = useCalculatorInput();
   const { applyGst, addToLedger, copyResult } = useCalculatorCommands();
   const { width, onLayout } = useLayoutSize();
+  const isNarrow = width < MIN_FULL_WIDTH;
+  const chipProps = { isDense: isNarrow, maxFontScale: FIXED_LAYOUT_MAX_FONT_SCALE };
 
   return (
     <View style={styles.row} onLayout={onLayout}>
@@ -31,21 +35,21 @@ export function DisplayActions() {
         {mode === 'standard' ? (
           <>
             <Chip
-              isDense
+              {...chipProps}
               label="+GST"
               accessibilityLabel="Add GST"
               onPress={() => applyGst('+GST')}
             />
             <Chip
-              isDense
+              {...chipProps}
               label="−GST"
               accessibilityLabel="Remove GST"
               onPress={() => applyGst('−GST')}
             />
             <Chip
-              isDense
+              {...chipProps}
               isSelected
-              leadingIcon={width >= MIN_WIDTH_FOR_LEDGER_ICON ? 'add' : undefined}
+              leadingIcon={isNarrow ? undefined : 'add'}
               label="Ledger"
               accessibilityLabel="Add to ledger"
               onPress={addToLedger}
@@ -55,7 +59,7 @@ export function DisplayActions() {
           ANGLE_MODES.map((option) => (
             <Chip
               key={option}
-              isDense
+              {...chipProps}
               role="radio"
               label={option.toUpperCase()}
               accessibilityLabel={ANGLE_MODE_LABELS[option]}
@@ -80,5 +84,5 @@ export function DisplayActions() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingLeft: 10, paddingRight: SPACING.xs },
-  chips: { gap: SPACING.xs },
+  chips: { gap: 6 },
 });

@@ -14,15 +14,22 @@ export const PLOT_HEIGHT = 156;
 
 const { fontSize: LABEL_FONT_SIZE, lineHeight: LABEL_HEIGHT } = TYPOGRAPHY.labelSmall;
 
-/** The props that reduce a gifted-charts chart to its marks, on the frame's scale. */
-export function getBareChartProps(
+/** Returns the distance of `value` from the top of the plot. */
+export function getValueOffset(
+  value: number,
   { step, sectionsAboveZero, sectionsBelowZero }: AxisScale,
-  plotWidth: number,
-) {
-  const stepHeight = PLOT_HEIGHT / (sectionsAboveZero + sectionsBelowZero);
+): number {
+  return (
+    (PLOT_HEIGHT * (sectionsAboveZero - value / step)) / (sectionsAboveZero + sectionsBelowZero)
+  );
+}
+
+/** The props that reduce a gifted-charts chart to its marks, on the frame's scale. */
+export function getBareChartProps(scale: AxisScale, plotWidth: number) {
+  const { step, sectionsAboveZero, sectionsBelowZero } = scale;
   return {
     width: plotWidth,
-    height: stepHeight * sectionsAboveZero,
+    height: getValueOffset(0, scale),
     stepValue: step,
     maxValue: step * sectionsAboveZero,
     noOfSections: sectionsAboveZero,
@@ -30,6 +37,7 @@ export function getBareChartProps(
     noOfSectionsBelowXAxis: sectionsBelowZero,
     hideAxesAndRules: true,
     hideYAxisText: true,
+    yAxisExtraHeight: 0,
     yAxisLabelWidth: 0,
     yAxisThickness: 0,
     xAxisThickness: 0,
@@ -78,7 +86,7 @@ export function ChartFrame({ scale, slotLabels, renderPlot }: ChartFrameProps) {
           style={[
             styles.gridLine,
             {
-              top: (PLOT_HEIGHT * index) / (axisValues.length - 1),
+              top: getValueOffset(value, scale),
               backgroundColor: value === 0 ? colors.outline : colors.outlineVariant,
             },
           ]}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-import { ChartFrame, getBareChartProps } from '@/components/charts/ChartFrame';
+import { ChartFrame, getBareChartProps, getValueOffset } from '@/components/charts/ChartFrame';
 import type { ChartSeries } from '@/components/charts/ChartLegend';
 import { ChartMarks } from '@/components/charts/ChartMarks';
 import { Touchable } from '@/components/ui/Touchable';
@@ -29,9 +29,6 @@ export const PERIOD_CHART_SERIES = {
 const BAR_GAP = 1;
 const BAR_WIDTH_RATIO = 0.3;
 const POINT_SIZE = 8;
-
-/** gifted-charts draws each line point this far to the left of where its props put it. */
-const LIBRARY_POINT_OFFSET = 4 + POINT_SIZE / 2;
 
 type PeriodMarksProps = {
   periods: ChartPeriod[];
@@ -67,22 +64,25 @@ function PeriodMarks({ periods, showsProfit, scale, plotWidth }: PeriodMarksProp
           thickness: 2,
           // The library adds one bar width to `spacing`, and half of one to `initialSpacing`.
           spacing: slotWidth - barWidth,
-          initialSpacing: (slotWidth - barWidth) / 2 + LIBRARY_POINT_OFFSET,
-          dataPointsWidth: POINT_SIZE,
-          dataPointsHeight: POINT_SIZE,
-          customDataPoint: ({ value }: { value: number }) => (
-            <View
-              style={[
-                styles.point,
-                {
-                  backgroundColor: colors.surface,
-                  borderColor: value < 0 ? colors.error : lineColor,
-                },
-              ]}
-            />
-          ),
+          initialSpacing: (slotWidth - barWidth) / 2,
+          // The library's points cannot be hollow or differ in colour, so they are drawn below.
+          hideDataPoints: true,
         }}
       />
+      {showsProfit &&
+        periods.map(({ profit }, index) => (
+          <View
+            key={index}
+            style={[
+              styles.point,
+              { left: (index + 0.5) * slotWidth, top: getValueOffset(profit, scale) },
+              {
+                backgroundColor: colors.surface,
+                borderColor: profit < 0 ? colors.error : lineColor,
+              },
+            ]}
+          />
+        ))}
     </ChartMarks>
   );
 }
@@ -118,7 +118,10 @@ export function PeriodChart({
               aria-label={`${title}: sales ${formatMoney(sales, format)}, costs ${formatMoney(costs, format)}`}
               aria-checked={index === selectedIndex}
               onPress={() => onPressPeriod(index)}
-              style={[styles.period, index === selectedIndex && { backgroundColor: colors.ripple }]}
+              style={[
+                styles.period,
+                index === selectedIndex && { backgroundColor: colors.selection },
+              ]}
             />
           ))}
         </View>
@@ -146,5 +149,12 @@ export function PeriodChart({
 const styles = StyleSheet.create({
   periods: { flex: 1, flexDirection: 'row', marginVertical: -6 },
   period: { flex: 1, borderRadius: SPACING.sm },
-  point: { width: POINT_SIZE, height: POINT_SIZE, borderRadius: POINT_SIZE / 2, borderWidth: 2 },
+  point: {
+    position: 'absolute',
+    margin: -POINT_SIZE / 2,
+    width: POINT_SIZE,
+    height: POINT_SIZE,
+    borderRadius: POINT_SIZE / 2,
+    borderWidth: 2,
+  },
 });

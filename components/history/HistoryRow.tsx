@@ -32,9 +32,10 @@ export function HistoryRow({ entry, onOpen, onDelete }: HistoryRowProps) {
   const { title, summary } = description ?? { title: entry.title, summary: 'Details unavailable' };
   const timeText = formatTime(entry.createdAt);
 
-  return (
-    <SwipeToDelete itemId={entry.id} onDelete={() => onDelete(entry)}>
+  function renderRow(isSwiping: boolean) {
+    return (
       <ListRow
+        disabled={isSwiping}
         aria-label={`${title}, ${summary}, ${timeText}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onDelete(entry)}
@@ -48,6 +49,8 @@ export function HistoryRow({ entry, onOpen, onDelete }: HistoryRowProps) {
         }
         onPress={() => onOpen(entry)}
       />
-    </SwipeToDelete>
-  );
+    );
+  }
+
+  return <SwipeToDelete itemId={entry.id} onDelete={() => onDelete(entry)} renderRow={renderRow} />;
 }

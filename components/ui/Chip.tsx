@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
-import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
+
 import { useTheme } from '@/context/ThemeContext';
 
 type ChipProps = {
@@ -11,8 +11,8 @@ type ChipProps = {
   accessibilityLabel?: string;
   role?: 'button' | 'radio';
   isSelected?: boolean;
-  /** Tightens the padding and limits the font scale, for a row of fixed size. */
   isDense?: boolean;
+  maxFontScale?: number;
   leadingIcon?: IconName;
   trailingIcon?: IconName;
   onPress: () => void;
@@ -48,11 +48,7 @@ export function Chip(props: ChipProps) {
           {leadingIcon && (
             <Icon name={leadingIcon} size={18} color={isSelected ? color : 'primary'} />
           )}
-          <AppText
-            variant="labelMedium"
-            color={color}
-            maxFontSizeMultiplier={isDense ? FIXED_LAYOUT_MAX_FONT_SCALE : undefined}
-          >
+          <AppText variant="labelMedium" color={color} maxFontSizeMultiplier={props.maxFontScale}>
             {label}
           </AppText>
           {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}

@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.field,
   },
-  fullWidth: { alignSelf: 'stretch' },
+  fullWidth: { width: '92%', maxWidth: 360 },
   action: { flexShrink: 0 },
 });

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -13,12 +13,14 @@ type SwipeToDeleteProps = {
   /** Identifies the item. A list recycles this component for other items. */
   itemId: string;
   onDelete: () => void;
-  children: ReactNode;
+  /** The row must ignore presses while `isSwiping`, or releasing a swipe would also open it. */
+  renderRow: (isSwiping: boolean) => ReactNode;
 };
 
-export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ itemId, onDelete, renderRow }: SwipeToDeleteProps) {
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [swipedItemId, setSwipedItemId] = useState<string | null>(null);
 
   useLayoutEffect(() => {
     swipeableRef.current?.reset();
@@ -28,6 +30,8 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
     <Swipeable
       ref={swipeableRef}
       rightThreshold={ACTION_WIDTH}
+      onSwipeableOpenStartDrag={() => setSwipedItemId(itemId)}
+      onSwipeableClose={() => setSwipedItemId(null)}
       // Deleting on release, not after the animation, when the row could show another item.
       onSwipeableWillOpen={onDelete}
       // The row is still here only if the deletion failed.
@@ -38,7 +42,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
         </View>
       )}
     >
-      {children}
+      {renderRow(swipedItemId === itemId)}
     </Swipeable>
   );
 }

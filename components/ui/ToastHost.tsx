@@ -6,7 +6,7 @@ import ToastManager, { Toast } from 'toastify-react-native';
 import { useStore } from 'zustand';
 
 import { Snackbar } from '@/components/ui/Snackbar';
-import { MAX_CONTENT_WIDTH, SPACING, TAB_BAR_HEIGHT } from '@/constants/layout';
+import { SPACING, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { useStores } from '@/context/StoresContext';
 import type { ToastMessage } from '@/context/toast-store';
 
@@ -29,7 +29,7 @@ function ActiveToast({ toast, onDismiss }: ActiveToastProps) {
 
   // A toast without an action lets touches through to the keys beneath it.
   return (
-    <View style={[styles.layer, toast.action ? styles.interactive : styles.passive]}>
+    <View style={[StyleSheet.absoluteFill, toast.action ? styles.interactive : styles.passive]}>
       <ToastManager
         useModal={false}
         showProgressBar={false}
@@ -54,14 +54,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  layer: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-  },
   interactive: { pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
 });

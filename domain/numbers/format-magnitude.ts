@@ -25,6 +25,7 @@ const INTERNATIONAL_MAGNITUDES: Magnitude[] = [
 ];
 
 const MAGNITUDE_DECIMALS = 2;
+const MIN_ECHOED_VALUE = 10_000;
 
 /** From here on, a count of crores is too long for an axis. */
 const MIN_EXPONENT_FORM_VALUE = 1e13;
@@ -47,10 +48,10 @@ export function formatCompactNumber(value: number, format: NumberFormat): string
   return formatMultiple(value / magnitude.size, format) + magnitude.abbreviation;
 }
 
-/** Echoes an amount as "12.5 lakh", with "≈" when rounded. Returns null below 1,000. */
+/** Echoes an amount as "12.5 lakh", with "≈" when rounded. Returns null for a small one. */
 export function formatNumberInWords(value: number, format: NumberFormat): string | null {
   const magnitude = findMagnitude(value, format);
-  if (!magnitude) return null;
+  if (!magnitude || value < MIN_ECHOED_VALUE) return null;
 
   const multiple = value / magnitude.size;
   const isExact = roundHalfUp(multiple, MAGNITUDE_DECIMALS).times(magnitude.size).equals(value);
