@@ -10,6 +10,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Native's Jest preset omits the view commands that an Android ripple sends.
+jest.requireMock('react-native/Libraries/Components/View/ViewNativeComponent').Commands = {
+  hotspotUpdate: () => undefined,
+  setPressed: () => undefined,
+};
+
 // The CommonJS build is not workletised and logs an error. Metro uses this source build too.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
