@@ -8,7 +8,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
-import { useCurrentDate } from '@/context/CurrentDateContext';
+
 import { useStores } from '@/context/StoresContext';
 import type { DefaultCategoryIds } from '@/domain/business/transaction-form';
 import { EMPTY_INPUT } from '@/domain/calculator/input-reducer';
@@ -33,7 +33,7 @@ function AddTransactionForm({ calculatorAmount, defaultCategoryIds }: AddTransac
       type: 'sale',
       amountText: calculatorAmount ? formatEditableAmount(calculatorAmount) : '',
       categoryId: defaultCategoryIds.sale,
-      date: useCurrentDate(),
+      date: null,
       noteText: '',
     },
     defaultCategoryIds,

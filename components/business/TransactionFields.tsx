@@ -1,3 +1,4 @@
+import { useCurrentDate } from '@/context/CurrentDateContext';
 import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 
@@ -13,6 +14,7 @@ type TransactionFieldsProps = { form: TransactionFormState; amountRef?: Ref<Text
 
 export function TransactionFields({ form, amountRef }: TransactionFieldsProps) {
   const { values, errors, changeValues, changeType } = form;
+  const currentDate = useCurrentDate();
 
   return (
     <>
@@ -36,7 +38,7 @@ export function TransactionFields({ form, amountRef }: TransactionFieldsProps) {
       />
       <DateField
         label="Date"
-        date={values.date}
+        date={values.date ?? currentDate}
         error={errors.date}
         onChange={(date) => changeValues({ date })}
       />

@@ -11,7 +11,9 @@ import { acceptField, combineFields, type FormResult } from '@/domain/field-resu
 import { formatEditableAmount, parseAmount } from '@/domain/money';
 import type { NumberFormat } from '@/domain/numbers/format-number';
 
-export type TransactionFormValues = Omit<TransactionDraft, 'amount' | 'note'> & {
+export type TransactionFormValues = Omit<TransactionDraft, 'amount' | 'date' | 'note'> & {
+  /** null follows the current date, so a form left open overnight does not backdate. */
+  date: IsoDate | null;
   amountText: string;
   noteText: string;
 };
@@ -42,7 +44,7 @@ export function parseTransactionForm(
     type: acceptField(values.type),
     categoryId: acceptField(values.categoryId),
     amount: parseAmount(values.amountText, { format }),
-    date: validateTransactionDate(values.date, currentDate),
+    date: validateTransactionDate(values.date ?? currentDate, currentDate),
     note: parseNote(values.noteText),
   });
 }
