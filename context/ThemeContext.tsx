@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, useEffect, useLayoutEffect, type ReactNode } from 'react';
@@ -29,6 +30,7 @@ export function ThemeProvider({ children }: ThemeProviderProps) {
   return (
     <ThemeContext value={colorScheme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <NavigationBar style="auto" />
       {children}
     </ThemeContext>
   );

@@ -7,6 +7,5 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.assetExts = appConfig.resolver.assetExts;
-config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 
 module.exports = config;

@@ -28,7 +28,7 @@ const IMAGES = [
     radiusPct: 0,
     accent: '#fff',
   },
-  { name: 'splash-icon', size: 512, markPct: 64, background: BLUE, radiusPct: 28, accent: AMBER },
+  { name: 'splash-icon', size: 640, markPct: 72, background: 'none', radiusPct: 0, accent: AMBER },
   { name: 'logo', size: 240, markPct: 64, background: BLUE, radiusPct: 28, accent: AMBER },
 ];
 
