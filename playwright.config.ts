@@ -27,5 +27,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e', testMatch: 'capture-screenshots.ts' },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: 'run-screens.ts' },
   ],
 });

@@ -5,15 +5,15 @@ import {
   selectFirstSaveAfter,
   selectLastSavedTransaction,
   selectTransaction,
-  selectTransactionPage,
   type TransactionPage,
 } from '@/database/transaction-queries';
-import { selectDailyTotals, selectPeriodSums, selectTotals } from '@/database/transaction-totals';
+import { selectLedgerRows, selectPeriodSums, selectTotals } from '@/database/transaction-totals';
 import type { PeriodUnit } from '@/domain/business/period';
 import type { PeriodSum } from '@/domain/business/summary';
-import type { DailyTotals, Totals } from '@/domain/business/totals';
+import type { Totals } from '@/domain/business/totals';
 import {
   buildTransactionSearchText,
+  type LedgerRow,
   type Transaction,
   type TransactionDraft,
   type TransactionFilter,
@@ -23,7 +23,6 @@ import {
   buildTransactionEntry,
   type TransactionChange,
 } from '@/domain/business/transaction-history';
-import type { DateRange } from '@/domain/dates/date-range';
 
 /** Each write commits together with its history entry. */
 export type TransactionRepo = {
@@ -33,9 +32,8 @@ export type TransactionRepo = {
   /** Returns the time of the first add or edit after `timestamp` that is still in the ledger. */
   findFirstSaveAfter: (timestamp: number) => Promise<number | null>;
   /** Returns one page of the matching transactions, newest first. */
-  listTransactions: (filter: TransactionFilter, page: TransactionPage) => Promise<Transaction[]>;
+  listLedgerRows: (filter: TransactionFilter, page: TransactionPage) => Promise<LedgerRow[]>;
   getTotals: (filter: TransactionFilter) => Promise<Totals>;
-  listDailyTotals: (dateRange: DateRange) => Promise<DailyTotals[]>;
   listPeriodSums: (unit: PeriodUnit, filter: TransactionFilter) => Promise<PeriodSum[]>;
   addTransaction: (draft: TransactionDraft) => Promise<Transaction>;
   updateTransaction: (id: string, draft: TransactionDraft) => Promise<Transaction>;
@@ -82,9 +80,8 @@ export function createTransactionRepo(
     findTransaction: (id) => selectTransaction(database, id),
     findLastSavedTransaction: (type) => selectLastSavedTransaction(database, type),
     findFirstSaveAfter: (timestamp) => selectFirstSaveAfter(database, timestamp),
-    listTransactions: (filter, page) => selectTransactionPage(database, filter, page),
+    listLedgerRows: (filter, page) => selectLedgerRows(database, filter, page),
     getTotals: (filter) => selectTotals(database, filter),
-    listDailyTotals: (dateRange) => selectDailyTotals(database, dateRange),
     listPeriodSums: (unit, filter) => selectPeriodSums(database, unit, filter),
 
     addTransaction: (draft) =>

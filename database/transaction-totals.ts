@@ -1,9 +1,14 @@
+import { selectTransactionPage, type TransactionPage } from '@/database/transaction-queries';
 import type { SqlExecutor } from '@/database/connection';
 import { createTransactionCondition } from '@/database/transaction-filter';
 import type { PeriodUnit } from '@/domain/business/period';
 import type { PeriodSum } from '@/domain/business/summary';
-import type { DailyTotals, Totals } from '@/domain/business/totals';
-import type { TransactionFilter } from '@/domain/business/transaction';
+import { calculateProfit, type DailyTotals, type Totals } from '@/domain/business/totals';
+import {
+  canShowProfit,
+  type LedgerRow,
+  type TransactionFilter,
+} from '@/domain/business/transaction';
 import type { DateRange } from '@/domain/dates/date-range';
 
 const TOTALS_COLUMNS = `
@@ -27,15 +32,26 @@ export function selectTotals(executor: SqlExecutor, filter: TransactionFilter): 
   );
 }
 
-export function selectDailyTotals(
-  executor: SqlExecutor,
-  dateRange: DateRange,
-): Promise<DailyTotals[]> {
+function selectDailyTotals(executor: SqlExecutor, dateRange: DateRange): Promise<DailyTotals[]> {
   const where = createTransactionCondition({ dateRange });
   return executor.selectRows(
     `SELECT date, ${TOTALS_COLUMNS} FROM transactions WHERE ${where.sql} GROUP BY date`,
     where.parameters,
   );
+}
+
+export async function selectLedgerRows(
+  executor: SqlExecutor,
+  filter: TransactionFilter,
+  page: TransactionPage,
+): Promise<LedgerRow[]> {
+  const transactions = await selectTransactionPage(executor, filter, page);
+  const [endDate, startDate] = [transactions[0]?.date, transactions.at(-1)?.date];
+  if (!startDate || !endDate || !canShowProfit(filter)) return transactions;
+
+  const dailyTotals = await selectDailyTotals(executor, { startDate, endDate });
+  const profits = new Map(dailyTotals.map((totals) => [totals.date, calculateProfit(totals)]));
+  return transactions.map((row) => ({ ...row, dayProfit: profits.get(row.date) }));
 }
 
 /** Sums by day first, in the order of the covering index, so that only the daily sums are sorted. */

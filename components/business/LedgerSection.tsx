@@ -14,10 +14,10 @@ import { FAB_CLEARANCE } from '@/constants/layout';
 import { NO_LEDGER_FILTERS, type LedgerFilters } from '@/context/business-store';
 import { useCurrentDate } from '@/context/CurrentDateContext';
 import { useStores } from '@/context/StoresContext';
-import { canShowProfit } from '@/domain/business/transaction';
+import { canShowProfit, type LedgerRow } from '@/domain/business/transaction';
 import { resolveDateRange } from '@/domain/dates/date-range';
 import { groupRowsByDate, type DatedListItem } from '@/domain/dates/group-by-date';
-import { useLedgerRows, type LedgerRow } from '@/hooks/business/useTransactionQueries';
+import { useLedgerRows } from '@/hooks/business/useTransactionQueries';
 
 function renderItem({ item: { kind, row } }: { item: DatedListItem<LedgerRow> }) {
   return kind === 'heading' ? (

@@ -14,11 +14,7 @@ import { FAB_CLEARANCE, SPACING } from '@/constants/layout';
 import { useCurrentDate } from '@/context/CurrentDateContext';
 import { formatLongDate } from '@/domain/dates/format-date';
 import { formatCount } from '@/domain/numbers/format-number';
-import {
-  createDayFilter,
-  useTotals,
-  useTransactions,
-} from '@/hooks/business/useTransactionQueries';
+import { createDayFilter, useTotals, useLedgerRows } from '@/hooks/business/useTransactionQueries';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useNumberFormat } from '@/hooks/useNumberFormat';
 
@@ -29,7 +25,7 @@ export function TodaySection() {
   const format = useNumberFormat();
   const currentDate = useCurrentDate();
   const totalsQuery = useTotals(createDayFilter(currentDate));
-  const listQuery = useTransactions(createDayFilter(currentDate));
+  const listQuery = useLedgerRows(createDayFilter(currentDate));
   const { height: cardsHeight, onLayout } = useLayoutSize();
   const [isCollapsed, setIsCollapsed] = useState(false);
 

@@ -40,6 +40,9 @@ export type Transaction = TransactionDraft & {
   sequence: number;
 };
 
+/** `dayProfit` covers the whole day, including rows on other pages. A filter can hide it. */
+export type LedgerRow = Transaction & { dayProfit?: MinorUnits };
+
 /** An omitted field matches every transaction. */
 export type ClassificationFilter = {
   type?: TransactionType;

@@ -3,18 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useRepositories } from '@/context/DatabaseContext';
 import type { PeriodUnit } from '@/domain/business/period';
-import { calculateProfit } from '@/domain/business/totals';
-import {
-  canShowProfit,
-  type Transaction,
-  type TransactionFilter,
-} from '@/domain/business/transaction';
-import type { IsoDate } from '@/domain/dates/iso-date';
-import type { MinorUnits } from '@/domain/money';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
 
-/** `dayProfit` covers the whole day, including rows on other pages. A filter can hide it. */
-export type LedgerRow = Transaction & { dayProfit?: MinorUnits };
+import { type LedgerRow, type TransactionFilter } from '@/domain/business/transaction';
+import type { IsoDate } from '@/domain/dates/iso-date';
+
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 
 export function createDayFilter(date: IsoDate): TransactionFilter {
   return { dateRange: { startDate: date, endDate: date } };
@@ -38,26 +31,10 @@ export function usePeriodSums(unit: PeriodUnit, filter: TransactionFilter) {
   });
 }
 
-export function useTransactions(filter: TransactionFilter) {
-  const { transactionRepo } = useRepositories();
-  return usePagedQuery<Transaction>(['business', 'transactions', filter], (page) =>
-    transactionRepo.listTransactions(filter, page),
-  );
-}
-
 export function useLedgerRows(filter: TransactionFilter) {
   const { transactionRepo } = useRepositories();
 
-  return usePagedQuery<LedgerRow>(['business', 'ledger', filter], async (page) => {
-    const transactions = await transactionRepo.listTransactions(filter, page);
-    const [endDate, startDate] = [transactions[0]?.date, transactions.at(-1)?.date];
-    if (!startDate || !endDate || !canShowProfit(filter)) return transactions;
-
-    const dailyTotals = await transactionRepo.listDailyTotals({ startDate, endDate });
-    const profits = new Map(dailyTotals.map((totals) => [totals.date, calculateProfit(totals)]));
-    return transactions.map((transaction) => ({
-      ...transaction,
-      dayProfit: profits.get(transaction.date),
-    }));
-  });
+  return usePagedQuery<LedgerRow>(['business', 'ledger', filter], (page) =>
+    transactionRepo.listLedgerRows(filter, page),
+  );
 }

@@ -42,7 +42,7 @@ describe.each([
   ...LEDGER_FILTERS.map((filter) => [
     'ledger',
     filter,
-    ({ transactionRepo }, page) => transactionRepo.listTransactions(filter, page),
+    ({ transactionRepo }, page) => transactionRepo.listLedgerRows(filter, page),
   ]),
   ...HISTORY_FILTERS.map((filter) => [
     'history',
@@ -65,7 +65,8 @@ describe.each([
 test.each(
   Object.entries({
     'totals of a date range': ({ transactionRepo }) => transactionRepo.getTotals({ dateRange }),
-    'daily totals': ({ transactionRepo }) => transactionRepo.listDailyTotals(dateRange),
+    'a page with its daily totals': ({ transactionRepo }) =>
+      transactionRepo.listLedgerRows({ dateRange }, { limit: 50 }),
     'a filtered summary': ({ transactionRepo }) =>
       transactionRepo.listPeriodSums('weekly', { dateRange, type: 'sale' }),
     'the last used category': ({ transactionRepo }) =>

@@ -25,7 +25,7 @@ test('continues a page after a row with the same timestamp', async () => {
   const storage = await openTestStorage();
   const [, second] = await addTransactions(storage, [{ note: 'a' }, { note: 'b' }, { note: 'c' }]);
 
-  const page = await storage.transactionRepo.listTransactions({}, { limit: 2, after: second });
+  const page = await storage.transactionRepo.listLedgerRows({}, { limit: 2, after: second });
 
   expect(page).toMatchObject([{ note: 'a' }]);
 });

@@ -87,7 +87,7 @@ export async function addTransactions({ transactionRepo, categoryRepo }, transac
 }
 
 export function listAllTransactions({ transactionRepo }, filter = {}) {
-  return transactionRepo.listTransactions(filter, { limit: 100_000 });
+  return transactionRepo.listLedgerRows(filter, { limit: 100_000 });
 }
 
 export function listAllEntries({ historyRepo }, filter = {}) {

@@ -41,11 +41,11 @@ function sumRows(rows, { startDate, endDate } = { startDate: '', endDate: TODAY 
   return amounts;
 }
 
-async function listLedgerRows({ transactionRepo }, after) {
-  const page = await transactionRepo.listTransactions({}, { limit: 3, after });
+async function readAllPages({ transactionRepo }, after) {
+  const page = await transactionRepo.listLedgerRows({}, { limit: 3, after });
   return page.length === 0
     ? []
-    : [...page, ...(await listLedgerRows({ transactionRepo }, page.at(-1)))];
+    : [...page, ...(await readAllPages({ transactionRepo }, page.at(-1)))];
 }
 
 async function listCsvRows(storage) {
@@ -70,7 +70,7 @@ test('Today, Ledger, Summaries and the CSV agree to the paisa after any changes'
         sumRows(model, today),
       );
       expect(await storage.transactionRepo.getTotals({})).toMatchObject(sumRows(model));
-      expect(sumRows(await listLedgerRows(storage))).toEqual(sumRows(model));
+      expect(sumRows(await readAllPages(storage))).toEqual(sumRows(model));
       expect(sumRows(await listCsvRows(storage))).toEqual(sumRows(model));
       for (const unit of PERIOD_UNITS) {
         const sums = await storage.transactionRepo.listPeriodSums(unit, {
