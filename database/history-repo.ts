@@ -64,8 +64,9 @@ function createHistoryCondition(filter: HistoryFilter): SqlCondition {
   const conditions = parseSearchTerms(searchQuery).map((term) =>
     createCondition('instr(searchText, ?) > 0', term),
   );
-  if (category) conditions.push(createCondition('category = ?', category));
+  // A tool implies its category, and has the narrower index.
   if (tool) conditions.push(createCondition('tool = ?', tool));
+  else if (category) conditions.push(createCondition('category = ?', category));
   if (dateRange) {
     conditions.push(
       createCondition('createdAt >= ?', getDayStartTimestamp(dateRange.startDate)),

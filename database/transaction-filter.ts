@@ -22,7 +22,9 @@ export function createTransactionCondition(filter: TransactionFilter): SqlCondit
       createCondition('date BETWEEN ? AND ?', dateRange.startDate, dateRange.endDate),
     );
   }
-  if (type) conditions.push(createCondition('type = ?', type));
-  if (categoryId !== undefined) conditions.push(createCondition('categoryId IS ?', categoryId));
+  // A category implies its type, and has the narrower index.
+  if (categoryId) conditions.push(createCondition('categoryId = ?', categoryId));
+  else if (type) conditions.push(createCondition('type = ?', type));
+  if (categoryId === null) conditions.push(createCondition('categoryId IS NULL'));
   return combineConditions(conditions);
 }

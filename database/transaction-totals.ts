@@ -1,6 +1,6 @@
-import { selectTransactionPage, type TransactionPage } from '@/database/transaction-queries';
 import type { SqlExecutor } from '@/database/connection';
 import { createTransactionCondition } from '@/database/transaction-filter';
+import { selectTransactionPage, type TransactionPage } from '@/database/transaction-queries';
 import type { PeriodUnit } from '@/domain/business/period';
 import type { PeriodSum } from '@/domain/business/summary';
 import { calculateProfit, type DailyTotals, type Totals } from '@/domain/business/totals';

@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { Dimensions, type LayoutChangeEvent } from 'react-native';
 
-/** Measures the view that receives `onLayout`. Until then the size is the window's. */
-export function useLayoutSize() {
-  const windowSize = useWindowDimensions();
-  const [width, setWidth] = useState(windowSize.width);
-  const [height, setHeight] = useState(windowSize.height);
+type Size = { width: number; height: number };
+
+/** Measures the view that receives `onLayout`. Until then the size is `initialSize`. */
+export function useLayoutSize(initialSize: Size = Dimensions.get('window')) {
+  const [width, setWidth] = useState(initialSize.width);
+  const [height, setHeight] = useState(initialSize.height);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A view on a hidden screen measures 0 × 0.

@@ -15,13 +15,14 @@ type PageLoader<Row> = (page: { limit: number; after?: Row }) => Promise<Row[]>;
 
 /** Loads rows by keyset. While its screen is hidden, writes elsewhere do not refetch it. */
 export function usePagedQuery<Row>(queryKey: QueryKey, loadPage: PageLoader<Row>): PagedQuery<Row> {
+  const isFocused = useIsFocused();
   const firstPage: { after?: Row } = {};
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => loadPage({ ...pageParam, limit: PAGE_SIZE }),
     initialPageParam: firstPage,
     getNextPageParam: (rows) => (rows.length === PAGE_SIZE ? { after: rows.at(-1) } : null),
-    subscribed: useIsFocused(),
+    subscribed: isFocused,
   });
   const { data, isFetching, hasNextPage, fetchNextPage, refetch } = query;
   const rows = useMemo(() => data?.pages.flat() ?? [], [data]);
@@ -31,7 +32,7 @@ export function usePagedQuery<Row>(queryKey: QueryKey, loadPage: PageLoader<Row>
     status: rows.length === 0 && isFetching ? 'pending' : query.status,
     rows,
     loadNextPage() {
-      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+      if (hasNextPage && isFocused) void fetchNextPage({ cancelRefetch: false });
     },
     refetch: () => void refetch(),
   };

@@ -8,7 +8,6 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
-
 import { useStores } from '@/context/StoresContext';
 import type { DefaultCategoryIds } from '@/domain/business/transaction-form';
 import { EMPTY_INPUT } from '@/domain/calculator/input-reducer';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
 import { LedgerSection } from '@/components/business/LedgerSection';
-import { SummariesSection } from '@/components/business/SummariesSection';
 import { TodaySection } from '@/components/business/TodaySection';
 import { SettingsButton } from '@/components/settings/SettingsButton';
 import { Fab } from '@/components/ui/Fab';
@@ -18,6 +17,15 @@ const SECTION_OPTIONS = createOptions<BusinessSection>(['today', 'ledger', 'summ
   ledger: 'Ledger',
   summaries: 'Summaries',
 });
+
+type SummariesModule = typeof import('@/components/business/SummariesSection');
+
+/** Loads the chart library on the first visit to Summaries, not with Today. */
+function LazySummariesSection() {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { SummariesSection }: SummariesModule = require('@/components/business/SummariesSection');
+  return <SummariesSection />;
+}
 
 export function BusinessScreen() {
   const navigation = useNavigation();
@@ -45,7 +53,7 @@ export function BusinessScreen() {
       />
       {section === 'today' && <TodaySection />}
       {section === 'ledger' && <LedgerSection />}
-      {section === 'summaries' && <SummariesSection />}
+      {section === 'summaries' && <LazySummariesSection />}
       {section !== 'summaries' && (
         <Fab label="Add transaction" onPress={() => navigation.navigate('AddTransaction')} />
       )}

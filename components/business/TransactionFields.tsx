@@ -1,4 +1,3 @@
-import { useCurrentDate } from '@/context/CurrentDateContext';
 import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 
@@ -8,6 +7,7 @@ import { TYPE_OPTIONS } from '@/components/business/transaction-appearance';
 import { DateField } from '@/components/ui/DateField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
+import { useCurrentDate } from '@/context/CurrentDateContext';
 import type { TransactionFormState } from '@/hooks/business/useTransactionForm';
 
 type TransactionFieldsProps = { form: TransactionFormState; amountRef?: Ref<TextInput> };

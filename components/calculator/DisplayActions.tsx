@@ -1,10 +1,10 @@
-import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/constants/layout';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useStores } from '@/context/StoresContext';
 import { ANGLE_MODE_LABELS, ANGLE_MODES } from '@/domain/settings/settings';
 import { useCalculatorCommands } from '@/hooks/calculator/useCalculatorCommands';

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +8,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { listAxisValues, type AxisScale } from '@/domain/numbers/axis-scale';
 import { formatCompactNumber } from '@/domain/numbers/format-magnitude';
 import { estimateTextWidth } from '@/hooks/useFittedFont';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useNumberFormat } from '@/hooks/useNumberFormat';
 
 export const PLOT_HEIGHT = 156;
@@ -61,7 +62,7 @@ type ChartFrameProps = {
 export function ChartFrame({ scale, slotLabels, renderPlot }: ChartFrameProps) {
   const { colors } = useTheme();
   const format = useNumberFormat();
-  const [plotWidth, setPlotWidth] = useState(0);
+  const { width: plotWidth, onLayout } = useLayoutSize({ width: 0, height: PLOT_HEIGHT });
   const axisValues = listAxisValues(scale);
   const valueLabels = axisValues.map((value) => formatCompactNumber(value, format));
   const valueLabelWidth = measureWidestLabel(valueLabels);
@@ -76,10 +77,7 @@ export function ChartFrame({ scale, slotLabels, renderPlot }: ChartFrameProps) {
   } as const;
 
   return (
-    <View
-      style={[styles.plot, { marginLeft: valueLabelWidth + SPACING.sm }]}
-      onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
-    >
+    <View style={[styles.plot, { marginLeft: valueLabelWidth + SPACING.sm }]} onLayout={onLayout}>
       {axisValues.map((value, index) => (
         <View
           key={value}

@@ -18,15 +18,17 @@ export const GROWTH_CHART_SERIES = {
 
 const BAR_WIDTH_RATIO = 0.7;
 const MAX_BAR_WIDTH = 40;
+const MAX_BAR_COUNT = 15;
 
 /** The value of a SIP at the end of each year, split into the amount invested and its returns. */
 export const GrowthChart = memo(function GrowthChart(input: SipInput) {
   const { colors } = useTheme();
   const format = useNumberFormat();
-  const years = listSipYears(input);
-  const values = years.map(({ maturityValue }) => maturityValue);
-  const scale = calculateAxisScale(values);
-  const summary = `Growth chart: from ${formatMoney(Math.min(...values), format)} in year 1 to ${formatMoney(Math.max(...values), format)} in year ${years.length}`;
+  const years = listSipYears(input, MAX_BAR_COUNT);
+  const scale = calculateAxisScale(years.map(({ maturityValue }) => maturityValue));
+  const summary = years
+    .map(({ year, maturityValue }) => `Year ${year}: ${formatMoney(maturityValue, format)}`)
+    .join('. ');
 
   function renderPlot(plotWidth: number) {
     if (plotWidth === 0) return null;
@@ -56,7 +58,7 @@ export const GrowthChart = memo(function GrowthChart(input: SipInput) {
     <View accessible role="img" aria-label={summary}>
       <ChartFrame
         scale={scale}
-        slotLabels={years.map((_, index) => String(index + 1))}
+        slotLabels={years.map(({ year }) => String(year))}
         renderPlot={renderPlot}
       />
     </View>

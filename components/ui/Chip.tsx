@@ -3,7 +3,6 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
-
 import { useTheme } from '@/context/ThemeContext';
 
 type ChipProps = {

@@ -28,6 +28,8 @@ export const CREATE_TABLES_SQL = `
   CREATE INDEX transactions_by_date ON transactions (date, createdAt);
   CREATE INDEX transactions_by_type ON transactions (type, date, createdAt);
   CREATE INDEX transactions_by_category ON transactions (categoryId, date, createdAt);
+  CREATE INDEX transactions_uncategorised ON transactions (categoryId, type, date, createdAt)
+    WHERE categoryId IS NULL;
   CREATE INDEX transactions_by_update ON transactions (type, updatedAt);
   CREATE INDEX transactions_for_totals ON transactions (date, type, categoryId, amount);
 

@@ -19,12 +19,15 @@ export function calculateSip({ monthlyAmount, annualRatePct, tenureMonths }: Sip
   };
 }
 
-/** Returns the position at the end of each year. The last year can be a partial one. */
-export function listSipYears(input: SipInput): SipResult[] {
-  return Array.from({ length: Math.ceil(input.tenureMonths / MONTHS_PER_YEAR) }, (_, index) =>
-    calculateSip({
-      ...input,
-      tenureMonths: Math.min(input.tenureMonths, (index + 1) * MONTHS_PER_YEAR),
-    }),
-  );
+/** Returns at most `maxCount` evenly spaced year ends, the last of which is the maturity. */
+export function listSipYears(input: SipInput, maxCount: number): (SipResult & { year: number })[] {
+  const yearCount = Math.ceil(input.tenureMonths / MONTHS_PER_YEAR);
+  const interval = Math.ceil(yearCount / maxCount);
+
+  return Array.from({ length: yearCount }, (_, index) => index + 1)
+    .filter((year) => (yearCount - year) % interval === 0)
+    .map((year) => {
+      const tenureMonths = Math.min(input.tenureMonths, year * MONTHS_PER_YEAR);
+      return { ...calculateSip({ ...input, tenureMonths }), year };
+    });
 }

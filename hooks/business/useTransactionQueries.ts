@@ -3,10 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useRepositories } from '@/context/DatabaseContext';
 import type { PeriodUnit } from '@/domain/business/period';
-
 import { type LedgerRow, type TransactionFilter } from '@/domain/business/transaction';
 import type { IsoDate } from '@/domain/dates/iso-date';
-
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 
 export function createDayFilter(date: IsoDate): TransactionFilter {
@@ -27,7 +25,6 @@ export function usePeriodSums(unit: PeriodUnit, filter: TransactionFilter) {
   return useQuery({
     queryKey: ['business', 'periodSums', unit, filter],
     queryFn: () => transactionRepo.listPeriodSums(unit, filter),
-    subscribed: useIsFocused(),
   });
 }
 

@@ -94,3 +94,11 @@ test.each(['daily', 'weekly', 'monthly'])(
     );
   },
 );
+
+test('a page of one type’s uncategorised transactions skips those of other types', async () => {
+  const plan = await explainQueries(({ transactionRepo }) =>
+    transactionRepo.listLedgerRows({ type: 'sale', categoryId: null }, { limit: 50 }),
+  );
+
+  expect(plan).toContain('transactions_uncategorised (categoryId=? AND type=?)');
+});
