@@ -79,7 +79,7 @@ export function selectTransactionPage(
   );
 }
 
-export async function countTransactions(
+async function countTransactions(
   executor: SqlExecutor,
   filter: TransactionFilter,
 ): Promise<number> {

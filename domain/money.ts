@@ -16,7 +16,7 @@ export const MINOR_UNIT_DECIMALS = 2;
 const MINOR_UNITS_PER_MAJOR_UNIT = 100;
 
 /** The largest amount that a field accepts, in major units. */
-export const MAX_AMOUNT = 1_000_000_000;
+const MAX_AMOUNT = 1_000_000_000;
 
 const RUPEE_FORMAT: NumberFormat = { currencySymbol: RUPEE_SYMBOL, decimals: MINOR_UNIT_DECIMALS };
 const CURRENCY_AFFIX = /^(?:[₹$€£¥]|rs\.?|inr)|(?:[₹$€£¥]|rs\.?|inr|\/-)$/gi;

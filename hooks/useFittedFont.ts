@@ -16,6 +16,11 @@ export function estimateTextWidth(text: string): number {
   return Array.from(text).reduce((width, character) => width + getCharacterWidth(character), 0);
 }
 
+/** Returns the width of the widest of `texts` in dp. */
+export function estimateWidestText(texts: string[], fontSize: number): number {
+  return Math.ceil(Math.max(...texts.map(estimateTextWidth)) * fontSize);
+}
+
 type FittedFontOptions = { variant: TextVariant; minFontSize?: number; maxFontScale?: number };
 
 /**

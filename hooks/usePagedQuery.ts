@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-export const PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 
 export type PagedQuery<Row> = {
   status: 'pending' | 'error' | 'success';

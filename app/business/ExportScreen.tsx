@@ -61,11 +61,12 @@ export function ExportScreen() {
   return (
     <Screen title="Export" navigationButton="back" footer={footer}>
       {query.isError && <QueryFallback query={query} />}
+      <ChoiceChips title="Type" options={TYPE_OPTIONS} value={type} onChange={setType} />
       <Card>
         <SectionHeading title="Date range" />
         <DateRangePicker selection={dateSelection} onChange={setDateSelection} />
       </Card>
-      <ChoiceChips title="Type" options={TYPE_OPTIONS} value={type} onChange={setType} />
+
       <Footnote>
         The file opens in Excel or Google Sheets, with each transaction’s date, type, category,
         amount and note.

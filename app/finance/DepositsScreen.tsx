@@ -1,12 +1,10 @@
-import { ComparisonPanel, MIN_PANEL_WIDTH } from '@/components/finance/ComparisonPanel';
+import { ComparisonPanels } from '@/components/finance/ComparisonPanels';
 import { FinanceScreen } from '@/components/finance/FinanceScreen';
 import { ResultCard } from '@/components/finance/ResultCard';
 import { TermsFields } from '@/components/finance/TermsFields';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { Columns } from '@/components/ui/Columns';
 import { Footnote } from '@/components/ui/Footnote';
 import { Section } from '@/components/ui/Section';
-import { SPACING } from '@/constants/layout';
 import { DEPOSITS_FORM, listDepositLines } from '@/domain/finance/forms/deposits-form';
 import { COMPOUNDING_OPTIONS } from '@/domain/finance/forms/fields';
 import { useFinanceForm } from '@/hooks/finance/useFinanceForm';
@@ -46,15 +44,14 @@ export function DepositsScreen() {
   return (
     <FinanceScreen form={form} fields={fields} placeholder="The maturity values will show here.">
       <ResultCard form={form}>
-        <Columns minColumnWidth={MIN_PANEL_WIDTH} gap={SPACING.sm}>
-          {outcome?.result.map((deposit) => (
-            <ComparisonPanel
-              key={deposit.kind}
-              title={deposit.kind}
-              lines={listDepositLines(deposit)}
-            />
-          ))}
-        </Columns>
+        {outcome && (
+          <ComparisonPanels
+            panels={outcome.result.map((deposit) => ({
+              title: deposit.kind,
+              lines: listDepositLines(deposit),
+            }))}
+          />
+        )}
       </ResultCard>
       <Footnote>Before tax. An RD compounds quarterly, as at banks and the post office.</Footnote>
     </FinanceScreen>

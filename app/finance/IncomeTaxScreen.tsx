@@ -34,7 +34,7 @@ export function IncomeTaxScreen() {
         />
         <AmountField
           label="Business and other income"
-          hint="Profit after expenses, interest and rent"
+          hint="Business profit, plus any interest or rent you earn"
           format={format}
           error={errors.otherIncome}
           {...bindField('otherIncome')}

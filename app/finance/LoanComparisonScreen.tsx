@@ -5,7 +5,7 @@ import { ResultCard } from '@/components/finance/ResultCard';
 import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
 import {
-  appendOffer,
+  EMPTY_OFFER,
   getDefaultOfferLabel,
   LOAN_COMPARISON_FORM,
   MAX_OFFER_COUNT,
@@ -35,6 +35,7 @@ export function LoanComparisonScreen() {
           key={index}
           name={getDefaultOfferLabel(index)}
           values={offer}
+          firstOffer={offers[0] ?? offer}
           errors={form.errors[index] ?? {}}
           onChange={(changes) => changeOffer(index, changes)}
           onRemove={offers.length > MIN_OFFER_COUNT ? () => removeOffer(index) : undefined}
@@ -45,7 +46,7 @@ export function LoanComparisonScreen() {
           variant="text"
           icon="add"
           label="Add another offer"
-          onPress={() => setOffers(appendOffer(offers))}
+          onPress={() => setOffers([...offers, EMPTY_OFFER])}
         />
       )}
     </>

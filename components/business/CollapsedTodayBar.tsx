@@ -19,7 +19,7 @@ export function CollapsedTodayBar({ totals }: CollapsedTodayBarProps) {
       entering={FadeIn.duration(PILL_SLIDE_DURATION_MS)}
       style={[styles.container, { backgroundColor: colors.background }]}
     >
-      <Card style={[styles.bar, { boxShadow: `0 4px 16px ${colors.shadow}` }]}>
+      <Card style={styles.bar}>
         <AmountFigures amounts={totals} showsProfit />
       </Card>
     </Animated.View>
@@ -32,8 +32,8 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
-    paddingTop: SPACING.sm,
+    paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
-  bar: { marginBottom: -RADII.row, paddingVertical: SPACING.sm, borderRadius: RADII.row },
+  bar: { paddingVertical: SPACING.sm, borderRadius: RADII.row },
 });

@@ -15,7 +15,12 @@ import { addDays } from '@/domain/dates/iso-date';
 import { formatMinorUnits } from '@/domain/money';
 import { formatCount } from '@/domain/numbers/format-number';
 import { createDayFilter, useTotals } from '@/hooks/business/useTransactionQueries';
+import { estimateWidestText } from '@/hooks/useFittedFont';
 import { useNumberFormat } from '@/hooks/useNumberFormat';
+
+// The two cards stack rather than shrink a total below this size.
+const MIN_TOTAL_FONT_SIZE = 15;
+const MIN_CARD_WIDTH = 130;
 
 type TotalCardProps = { label: string; value: string; color: ColorRole; caption: string };
 
@@ -48,6 +53,12 @@ export function TodayCards({ totals }: TodayCardsProps) {
   const currentDate = useCurrentDate();
   const { data: yesterday } = useTotals(createDayFilter(addDays(currentDate, -1)));
   const profit = calculateProfit(totals);
+  const salesText = formatMinorUnits(totals.sales, format);
+  const costsText = formatMinorUnits(calculateCosts(totals), format);
+  const minCardWidth = Math.max(
+    MIN_CARD_WIDTH,
+    estimateWidestText([salesText, costsText], MIN_TOTAL_FONT_SIZE) + 2 * SPACING.lg,
+  );
   const profitCaption = yesterday?.transactionCount
     ? `Yesterday ${formatMinorUnits(calculateProfit(yesterday), format)}`
     : formatLongDate(currentDate, currentDate);
@@ -62,10 +73,10 @@ export function TodayCards({ totals }: TodayCardsProps) {
           caption={profitCaption}
         />
       </Card>
-      <Columns minColumnWidth={130} gap={SPACING.sm}>
+      <Columns minColumnWidth={minCardWidth} gap={SPACING.sm}>
         <TotalCard
           label="Sales"
-          value={formatMinorUnits(totals.sales, format)}
+          value={salesText}
           color="success"
           caption={
             totals.saleCount > 0 ? formatCount(totals.saleCount, 'sale', format) : 'No sales yet'
@@ -73,7 +84,7 @@ export function TodayCards({ totals }: TodayCardsProps) {
         />
         <TotalCard
           label="Expenses"
-          value={formatMinorUnits(calculateCosts(totals), format)}
+          value={costsText}
           color="error"
           caption={
             totals.purchases > 0

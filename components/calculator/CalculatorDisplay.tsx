@@ -5,10 +5,12 @@ import { Readout } from '@/components/calculator/Readout';
 import { RecentLines } from '@/components/calculator/RecentLines';
 import { RecentLinesButton } from '@/components/calculator/RecentLinesButton';
 import { Card } from '@/components/ui/Card';
-import { SPACING } from '@/constants/layout';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
-const RECENT_LINE_HEIGHT = 32;
+/** The height at which all five lines fit on a phone. From MIN_TALL_HEIGHT they are full targets. */
+const DENSE_LINE_HEIGHT = 32;
+const MIN_TALL_HEIGHT = 380;
 
 /** A lower display uses smaller text and leaves the recent lines to their button. */
 const MIN_FULL_HEIGHT = 160;
@@ -16,11 +18,12 @@ const MIN_FULL_HEIGHT = 160;
 export function CalculatorDisplay() {
   const { height, onLayout } = useLayoutSize();
   const isCompact = height < MIN_FULL_HEIGHT;
+  const lineHeight = height >= MIN_TALL_HEIGHT ? TOUCH_TARGET_SIZE : DENSE_LINE_HEIGHT;
 
   return (
     <Card style={styles.display} onLayout={onLayout}>
       <Readout isCompact={isCompact}>
-        {!isCompact && <RecentLines lineHeight={RECENT_LINE_HEIGHT} />}
+        {!isCompact && <RecentLines lineHeight={lineHeight} />}
       </Readout>
       <DisplayActions />
       <View style={styles.corner}>

@@ -24,6 +24,9 @@ const VARIANT_STYLES: Record<
 
 /** A key is at most this round for its height, so a short key does not become a pill. */
 const MAX_RADIUS_RATIO = 0.36;
+const LINE_HEIGHT_RATIO = 1.3;
+const MIN_LARGE_KEY_HEIGHT = 84;
+const LARGE_KEY_FONT_SCALE = 1.35;
 
 type CalculatorKeyProps = {
   definition: KeyDefinition;
@@ -38,7 +41,10 @@ export function CalculatorKey({ definition, height, onPress }: CalculatorKeyProp
     legend: [text, exponent],
     accessibilityLabel,
   } = definition;
-  const { background, color, fontSize } = VARIANT_STYLES[variant];
+  const { background, color, fontSize: baseFontSize } = VARIANT_STYLES[variant];
+  const fontSize =
+    height >= MIN_LARGE_KEY_HEIGHT ? baseFontSize * LARGE_KEY_FONT_SCALE : baseFontSize;
+  const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_RATIO);
   const { colors } = useTheme();
   const isMathSymbol = variant === 'operator' || variant === 'equals';
 
@@ -65,7 +71,7 @@ export function CalculatorKey({ definition, height, onPress }: CalculatorKeyProp
         // The explicit height stops a short key from compressing the line and clipping the glyph.
         style={[
           styles.legend,
-          { fontSize, lineHeight: fontSize * 1.3, height: fontSize * 1.3 },
+          { fontSize, lineHeight, height: lineHeight },
           isMathSymbol && styles.mathSymbol,
         ]}
       >

@@ -7,11 +7,11 @@ import { TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeContext';
 import { listAxisValues, type AxisScale } from '@/domain/numbers/axis-scale';
 import { formatCompactNumber } from '@/domain/numbers/format-magnitude';
-import { estimateTextWidth } from '@/hooks/useFittedFont';
+import { estimateWidestText } from '@/hooks/useFittedFont';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useNumberFormat } from '@/hooks/useNumberFormat';
 
-export const PLOT_HEIGHT = 156;
+const PLOT_HEIGHT = 156;
 
 const { fontSize: LABEL_FONT_SIZE, lineHeight: LABEL_HEIGHT } = TYPOGRAPHY.labelSmall;
 
@@ -47,10 +47,6 @@ export function getBareChartProps(scale: AxisScale, plotWidth: number) {
   };
 }
 
-function measureWidestLabel(labels: string[]): number {
-  return Math.ceil(Math.max(...labels.map(estimateTextWidth)) * LABEL_FONT_SIZE);
-}
-
 type ChartFrameProps = {
   scale: AxisScale;
   /** One label for each equal-width slot of the plot. Labels that would collide are skipped. */
@@ -65,9 +61,9 @@ export function ChartFrame({ scale, slotLabels, renderPlot }: ChartFrameProps) {
   const { width: plotWidth, onLayout } = useLayoutSize({ width: 0, height: PLOT_HEIGHT });
   const axisValues = listAxisValues(scale);
   const valueLabels = axisValues.map((value) => formatCompactNumber(value, format));
-  const valueLabelWidth = measureWidestLabel(valueLabels);
+  const valueLabelWidth = estimateWidestText(valueLabels, LABEL_FONT_SIZE);
   const slotWidth = plotWidth / slotLabels.length;
-  const slotLabelWidth = measureWidestLabel(slotLabels) + SPACING.sm;
+  const slotLabelWidth = estimateWidestText(slotLabels, LABEL_FONT_SIZE) + SPACING.sm;
   const labelInterval = Math.ceil(slotLabelWidth / slotWidth);
   const labelProps = {
     'aria-hidden': true,

@@ -1,6 +1,7 @@
 import { AmountField } from '@/components/finance/AmountField';
 import { RateTypeControl } from '@/components/finance/RateTypeControl';
 import { getLabelProps, TermsFields } from '@/components/finance/TermsFields';
+import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
@@ -13,13 +14,23 @@ const MAX_LABEL_LENGTH = 30;
 type OfferFieldsProps = {
   name: string;
   values: OfferValues;
+  firstOffer: OfferValues;
   errors: FieldErrors<Offer>;
   onChange: (changes: Partial<OfferValues>) => void;
   /** undefined when the offer cannot be removed. */
   onRemove: (() => void) | undefined;
 };
 
-export function OfferFields({ name, values, errors, onChange, onRemove }: OfferFieldsProps) {
+export function OfferFields({
+  name,
+  values,
+  firstOffer,
+  errors,
+  onChange,
+  onRemove,
+}: OfferFieldsProps) {
+  const { principal, tenure } = firstOffer;
+
   return (
     <Section
       title={name}
@@ -28,6 +39,14 @@ export function OfferFields({ name, values, errors, onChange, onRemove }: OfferF
       }
     >
       <TermsFields groupName={name} values={values} errors={errors} onChange={onChange} />
+      {values.principal === '' && principal !== '' && (
+        <Button
+          variant="text"
+          icon="content-copy"
+          label="Same amount and tenure"
+          onPress={() => onChange({ principal, tenure })}
+        />
+      )}
       <Columns>
         <AmountField
           {...getLabelProps('Processing fee', name)}

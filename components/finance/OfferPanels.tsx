@@ -1,7 +1,5 @@
-import { ComparisonPanel, MIN_PANEL_WIDTH } from '@/components/finance/ComparisonPanel';
+import { ComparisonPanels } from '@/components/finance/ComparisonPanels';
 import { Banner } from '@/components/ui/Banner';
-import { Columns } from '@/components/ui/Columns';
-import { SPACING } from '@/constants/layout';
 import { listOfferLines, type Offer } from '@/domain/finance/forms/loan-comparison-form';
 import type { LoanComparison } from '@/domain/finance/loan-comparison';
 import { formatMoney } from '@/domain/money';
@@ -14,25 +12,19 @@ export function OfferPanels({ comparison }: OfferPanelsProps) {
   const { offers, cheapestIndexes, lowestAprIndexes, hasUnequalPrincipals } = comparison;
   const format = useNumberFormat();
   const isLowestAprElsewhere = !lowestAprIndexes.some((index) => cheapestIndexes.includes(index));
+  const panels = offers.map((offer, index) => ({
+    title: offer.label,
+    verdict: joinDetails([
+      cheapestIndexes.includes(index) ? 'Cheapest' : `${formatMoney(offer.extraCost, format)} more`,
+      isLowestAprElsewhere && lowestAprIndexes.includes(index) ? 'Lowest APR' : null,
+    ]),
+    isHighlighted: cheapestIndexes.includes(index),
+    lines: listOfferLines(offer),
+  }));
 
   return (
     <>
-      <Columns minColumnWidth={MIN_PANEL_WIDTH} gap={SPACING.sm}>
-        {offers.map((offer, index) => (
-          <ComparisonPanel
-            key={index}
-            title={offer.label}
-            verdict={joinDetails([
-              cheapestIndexes.includes(index)
-                ? 'Cheapest'
-                : `${formatMoney(offer.extraCost, format)} more`,
-              isLowestAprElsewhere && lowestAprIndexes.includes(index) ? 'Lowest APR' : null,
-            ])}
-            isHighlighted={cheapestIndexes.includes(index)}
-            lines={listOfferLines(offer)}
-          />
-        ))}
-      </Columns>
+      <ComparisonPanels panels={panels} />
       {hasUnequalPrincipals && (
         <Banner icon="warning-amber" tone="tertiary">
           These offers lend different amounts. A smaller loan can cost less at a worse rate, so

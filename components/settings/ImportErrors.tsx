@@ -4,16 +4,14 @@ import { GroupRow } from '@/components/ui/GroupRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { ImportError } from '@/domain/business/csv/import-error';
 import { formatCount } from '@/domain/numbers/format-number';
+import { createExcerpt } from '@/domain/text';
 import { useNumberFormat } from '@/hooks/useNumberFormat';
 
 const MAX_LISTED_ERRORS = 20;
-const MAX_QUOTED_LENGTH = 40;
 
 function formatLocation({ line, column, value = '' }: ImportError): string {
   if (column === undefined) return `Line ${line}`;
-  const excerpt =
-    value.length > MAX_QUOTED_LENGTH ? `${value.slice(0, MAX_QUOTED_LENGTH)}…` : value;
-  return `Line ${line}, ${column}: ${value === '' ? 'empty' : `“${excerpt}”`}`;
+  return `Line ${line}, ${column}: ${value === '' ? 'empty' : `“${createExcerpt(value)}”`}`;
 }
 
 type ImportErrorsProps = { errors: ImportError[] };

@@ -39,6 +39,6 @@ export function AppText(props: AppTextProps) {
 
 const styles = StyleSheet.create({
   // Yoga's default of 0 would push long text out of a row instead of wrapping it.
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -4,7 +4,7 @@ import { AppText, type AppTextProps } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
 import { SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
-import { estimateTextWidth } from '@/hooks/useFittedFont';
+import { estimateWidestText } from '@/hooks/useFittedFont';
 
 type DataTableProps = { label: string; headings: string[]; rows: string[][] };
 
@@ -18,7 +18,7 @@ export function DataTable({ label, headings, rows }: DataTableProps) {
   const columnWidths = headings.map((heading, columnIndex) => {
     // Tabular digits all have the width of an 8.
     const cells = rows.map((row) => (row[columnIndex] ?? '').replace(/\d/g, '8'));
-    return Math.ceil(Math.max(...[heading, ...cells].map(estimateTextWidth)) * emSize);
+    return estimateWidestText([heading, ...cells], emSize);
   });
 
   function renderCells(cells: string[], color: AppTextProps['color']) {

@@ -62,6 +62,7 @@ export function Dialog(props: DialogProps) {
             {title}
           </AppText>
           <ScrollView
+            persistentScrollbar
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
             contentContainerStyle={styles.content}

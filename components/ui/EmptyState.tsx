@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/Icon';
@@ -7,6 +7,8 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+const MIN_TALL_SCREEN_HEIGHT = 660;
 
 type EmptyStateProps = {
   icon: IconName;
@@ -19,11 +21,12 @@ type EmptyStateProps = {
 
 /** The layout of every empty, failed and finished state. */
 export function EmptyState({ icon, tone = 'primary', title, message, children }: EmptyStateProps) {
+  const isShortScreen = useWindowDimensions().height < MIN_TALL_SCREEN_HEIGHT;
   useAnnouncement(title);
 
   return (
-    <View style={styles.state}>
-      <IconBadge icon={icon} tone={tone} size="extraLarge" />
+    <View style={[styles.state, isShortScreen && styles.compact]}>
+      <IconBadge icon={icon} tone={tone} size={isShortScreen ? 'large' : 'extraLarge'} />
       <View style={styles.text}>
         <AppText variant="titleSmall" align="center">
           {title}
@@ -47,5 +50,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xxl,
     paddingBottom: SPACING.lg,
   },
+  compact: { gap: SPACING.sm, paddingTop: SPACING.md },
   text: { maxWidth: 340, gap: SPACING.xs },
 });

@@ -19,7 +19,7 @@ function createCalculationEntry(expressionText: string): HistoryEntryDraft {
   return buildCalculationEntry(calculation, 'standard');
 }
 
-export function createFinanceEntry<Values extends object, Input, Result, Errors>(
+function createFinanceEntry<Values extends object, Input, Result, Errors>(
   form: FinanceForm<Values, Input, Result, Errors>,
   changes: Partial<Values>,
 ): HistoryEntryDraft {

@@ -9,7 +9,7 @@ import { getLocalDate } from '@/domain/dates/iso-date';
 import type { HistoryDescription, HistoryEntry } from '@/domain/history/history-entry';
 import { formatMinorUnits } from '@/domain/money';
 import type { NumberFormat } from '@/domain/numbers/format-number';
-import { joinDetails } from '@/domain/text';
+import { createExcerpt, joinDetails } from '@/domain/text';
 
 export function describeTransactionEntry(
   entry: HistoryEntry,
@@ -38,7 +38,9 @@ export function describeTransactionEntry(
       describeField(({ amount }) => formatMinorUnits(amount, format)),
       describeField(({ categoryName }) => categoryName ?? UNCATEGORISED_NAME),
       isDateNotable ? describeField(({ date }) => formatDate(date)) : null,
-      (current.note ?? previous.note) && describeField(({ note }) => note ?? 'no note'),
+      current.note === previous.note
+        ? createExcerpt(current.note ?? '')
+        : describeField(({ note }) => note ?? 'no note'),
     ]),
   };
 }

@@ -10,7 +10,7 @@ export type PeriodSum = Pick<Transaction, 'type' | 'categoryId' | 'categoryName'
   startDate: IsoDate;
 };
 
-export type CategoryShare = {
+type CategoryShare = {
   categoryId: string | null;
   name: string;
   amount: MinorUnits;

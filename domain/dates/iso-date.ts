@@ -16,7 +16,7 @@ export function isIsoDate(value: unknown): value is IsoDate {
   return new Date(value).getUTCDate() === Number(value.slice(-2));
 }
 
-export function asIsoDate(text: string): IsoDate {
+function asIsoDate(text: string): IsoDate {
   if (!isIsoDate(text)) throw new RangeError(`Expected a YYYY-MM-DD date, got "${text}"`);
   return text;
 }

@@ -3,7 +3,7 @@ import { calculateGrowth, getMonthlyRate } from '@/domain/finance/amount-math';
 
 type SimpleInterestInput = { principal: number; annualRatePct: number; tenureMonths: number };
 export type CompoundInterestInput = SimpleInterestInput & { periodsPerYear: number };
-export type RecurringDepositInput = {
+type RecurringDepositInput = {
   monthlyDeposit: number;
   annualRatePct: number;
   tenureMonths: number;

@@ -1,9 +1,9 @@
 import { acceptField, rejectField, type FieldResult } from '@/domain/field-result';
 
 /** The digits of an unsigned decimal number, without separators. `fraction` can be empty. */
-export type DecimalDigits = { integer: string; fraction: string };
+type DecimalDigits = { integer: string; fraction: string };
 
-export const MAX_RATE_PCT = 50;
+const MAX_RATE_PCT = 50;
 export const MAX_RATE_DECIMALS = 4;
 
 const DEVANAGARI_DIGITS = '०१२३४५६७८९';

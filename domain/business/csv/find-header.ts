@@ -6,7 +6,7 @@ import { createImportFailure, type ImportFailure } from '@/domain/business/csv/i
 /** `\n` also reads CRLF files and files that mix both, because cells are trimmed. */
 export type CsvDialect = { delimiter: string; newline: '\n' | '\r' };
 
-export type CsvHeader = {
+type CsvHeader = {
   dialect: CsvDialect;
   /** The number of records above the header, such as a title. */
   recordIndex: number;

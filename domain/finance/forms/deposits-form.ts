@@ -24,7 +24,7 @@ type DepositsValues = { fixed: TermsValues; periodsPerYear: number; recurring: T
 type DepositsErrors = Record<'fixed' | 'recurring', FieldErrors<LoanTerms>>;
 
 type Deposit = LoanTerms & ({ kind: 'FD'; periodsPerYear: number } | { kind: 'RD' });
-export type MaturedDeposit = Deposit & DepositResult;
+type MaturedDeposit = Deposit & DepositResult;
 
 /** One side alone, or the FD followed by the RD. */
 type OneOrTwo<Item> = [Item] | [Item, Item];

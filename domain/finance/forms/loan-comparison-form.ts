@@ -35,7 +35,7 @@ export type OfferValues = TermsValues & {
 };
 export type Offer = Loan & { label: string };
 
-const EMPTY_OFFER: OfferValues = {
+export const EMPTY_OFFER: OfferValues = {
   ...createEmptyTerms('months'),
   label: '',
   processingFee: '',
@@ -51,12 +51,6 @@ const isOfferValues = hasShape<OfferValues>({
 
 export function getDefaultOfferLabel(index: number): string {
   return `Offer ${index + 1}`;
-}
-
-/** A further offer is usually for the same amount and tenure as the first. */
-export function appendOffer(offers: OfferValues[]): OfferValues[] {
-  const { principal, tenure } = offers[0] ?? EMPTY_OFFER;
-  return [...offers, { ...EMPTY_OFFER, principal, tenure }];
 }
 
 function parseOffer(values: OfferValues, index: number, format: NumberFormat) {

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Columns } from '@/components/ui/Columns';
 import { FittedText } from '@/components/ui/FittedText';
 import { RADII, SPACING } from '@/constants/layout';
+import { MIN_FONT_SIZE } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeContext';
 import { formatReportValue, type ReportLine } from '@/domain/finance/report';
 import { joinDetails } from '@/domain/text';
+import { estimateWidestText } from '@/hooks/useFittedFont';
 import { useNumberFormat } from '@/hooks/useNumberFormat';
 
 /** The narrowest panel. Two fit side by side in a card on a 320 dp screen. */
-export const MIN_PANEL_WIDTH = 120;
+const MIN_PANEL_WIDTH = 120;
 
 type ComparisonPanelProps = {
   title: string;
@@ -19,7 +22,7 @@ type ComparisonPanelProps = {
 };
 
 /** One column of a side-by-side comparison. */
-export function ComparisonPanel({ title, verdict, isHighlighted, lines }: ComparisonPanelProps) {
+function ComparisonPanel({ title, verdict, isHighlighted, lines }: ComparisonPanelProps) {
   const { colors } = useTheme();
   const format = useNumberFormat();
   const backgroundColor = isHighlighted ? colors.successContainer : colors.surfaceContainer;
@@ -48,6 +51,28 @@ export function ComparisonPanel({ title, verdict, isHighlighted, lines }: Compar
         </View>
       ))}
     </View>
+  );
+}
+
+type ComparisonPanelsProps = { panels: ComparisonPanelProps[] };
+
+/** The panels stack rather than wrap a number. */
+export function ComparisonPanels({ panels }: ComparisonPanelsProps) {
+  const format = useNumberFormat();
+  const valueTexts = panels.flatMap(({ lines }) =>
+    lines.map(({ value }) => formatReportValue(value, format)),
+  );
+  const minWidth = Math.max(
+    MIN_PANEL_WIDTH,
+    estimateWidestText(valueTexts, MIN_FONT_SIZE) + SPACING.lg,
+  );
+
+  return (
+    <Columns minColumnWidth={minWidth} gap={SPACING.sm}>
+      {panels.map((panel, index) => (
+        <ComparisonPanel key={index} {...panel} />
+      ))}
+    </Columns>
   );
 }
 
