@@ -18,7 +18,7 @@ import type { CsvRecord } from '@/domain/business/csv/read-records';
 import { parseNote, TRANSACTION_TYPES, type TransactionType } from '@/domain/business/transaction';
 import type { IsoDate } from '@/domain/dates/iso-date';
 import { acceptField, combineFields, rejectField, type FieldResult } from '@/domain/field-result';
-import { parseAmount } from '@/domain/money';
+import { parseAmount, type MinorUnits } from '@/domain/money';
 
 export type DateCellParser = (cell: string) => FieldResult<IsoDate>;
 
@@ -27,6 +27,19 @@ const UNCATEGORISED_KEY = getCategoryNameKey(UNCATEGORISED_NAME);
 /** Returns the trimmed cell, or an empty string when the file or the row lacks `column`. */
 export function getCell({ cells }: CsvRecord, columnNames: string[], column: CsvColumn): string {
   return cells[columnNames.indexOf(column)]?.trim() ?? '';
+}
+
+/** False for an empty row, and for a spreadsheet's "Total" row, which has no type. */
+export function isDataRecord(record: CsvRecord, columnNames: string[]): boolean {
+  if (getCell(record, columnNames, 'type') !== '') return true;
+  const firstCell = record.cells.map((cell) => cell.trim()).find(Boolean);
+  return firstCell !== undefined && !/^(grand )?totals?:?$/i.test(firstCell);
+}
+
+function parseAmountCell(cell: string): FieldResult<MinorUnits> {
+  // A spreadsheet rounds a number when it writes it as 1.25E+05, so the true amount is unknown.
+  if (/\dE[+-]?\d/i.test(cell)) return rejectField('Format this column as Number, not Scientific');
+  return parseAmount(cell);
 }
 
 function parseType(cell: string): FieldResult<TransactionType> {
@@ -70,7 +83,7 @@ export function parseRecord(
     date: parseDateCell(readCell('date')),
     type: parseType(readCell('type')),
     category: parseCategory(readCell('category')),
-    amount: parseAmount(readCell('amount')),
+    amount: parseAmountCell(readCell('amount')),
     note: parseNote(unescapeFormula(readCell('note'))),
   });
   if (input) {

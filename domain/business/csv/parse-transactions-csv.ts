@@ -14,7 +14,7 @@ import {
   type ImportFailure,
 } from '@/domain/business/csv/import-error';
 import type { DateOrder } from '@/domain/business/csv/parse-csv-date';
-import { getCell, parseRecord } from '@/domain/business/csv/parse-record';
+import { getCell, isDataRecord, parseRecord } from '@/domain/business/csv/parse-record';
 import { readRecords, type CsvRecord } from '@/domain/business/csv/read-records';
 import type { IsoDate } from '@/domain/dates/iso-date';
 import { processInBatches, scaleProgress, type ProgressListener } from '@/domain/progress';
@@ -22,7 +22,7 @@ import { processInBatches, scaleProgress, type ProgressListener } from '@/domain
 type ParseOptions = { currentDate: IsoDate; dateOrder?: DateOrder; onProgress?: ProgressListener };
 type ParseResult = { ok: true; rows: ImportedRow[] } | ImportFailure;
 
-/** Drops the empty rows and indexes the dates of the others. */
+/** Drops the empty and total rows, and indexes the dates of the others. */
 async function scanRecords(
   records: CsvRecord[],
   columnNames: string[],
@@ -33,7 +33,7 @@ async function scanRecords(
 
   function scanBatch(batch: CsvRecord[]) {
     for (const record of batch) {
-      if (record.cells.every((cell) => cell.trim() === '')) continue;
+      if (!isDataRecord(record, columnNames)) continue;
       dataRecords.push(record);
       indexDateCell(dateIndex, getCell(record, columnNames, 'date'), record.line);
     }

@@ -45,6 +45,7 @@ test.each([
     'padded cells',
     ' date , type , category , amount , note \n 2026-03-31 , sale , Dairy , 1250.50 , "Milk, curd" ',
   ],
+  ['a total row', `${HEADER}\n${ROW_TEXT}\nTotal,,,1250.50,`],
   ['a trailing delimiter', `${HEADER}\n${ROW_TEXT},`],
 ])('reads a file with %s', async (_description, csvText) => {
   expect(await parseText(csvText)).toEqual({ ok: true, rows: [ROW] });
@@ -127,6 +128,7 @@ test.each([
   ['type', 'loan', '2026-03-31,loan,,1,'],
   ['category', 'x'.repeat(31), `2026-03-31,sale,${'x'.repeat(31)},1,`],
   ['amount', '-5', '2026-03-31,sale,,-5,'],
+  ['amount', '1.25E+05', '2026-03-31,sale,,1.25E+05,'],
   ['amount', '1.234', '2026-03-31,sale,,1.234,'],
   ['amount', '', '2026-03-31,sale'],
 ])('names the line, the column %s and the value %p', async (column, value, rowText) => {
