@@ -40,6 +40,7 @@ function EditTransactionForm({
   const update = useUpdateTransaction(id);
   const deletion = useDeleteTransaction(id);
   const deleteDialog = useDisclosure();
+  const isFinished = update.isSuccess || deletion.isSuccess;
   const amountText = formatMinorUnits(amount, useNumberFormat());
 
   function saveTransaction() {
@@ -66,13 +67,13 @@ function EditTransactionForm({
       footer={
         <Button
           label="Save"
-          isBusy={update.isPending || deletion.isPending}
+          isBusy={update.isPending || deletion.isPending || isFinished}
           onPress={saveTransaction}
         />
       }
     >
       <TransactionFields form={form} />
-      <LeaveGuard isEdited={form.isEdited} isFinished={update.isSuccess || deletion.isSuccess} />
+      <LeaveGuard isEdited={form.isEdited} isFinished={isFinished} />
       {deleteDialog.isOpen && (
         <Dialog
           title={`Delete this ${type}?`}

@@ -16,6 +16,9 @@ const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorRole; background?
   destructive: { foreground: 'error' },
 };
 
+/** Keeps a footer of buttons from filling the space above the keyboard. */
+const MAX_FONT_SCALE = 1.5;
+
 type ButtonProps = {
   label: string;
   variant?: ButtonVariant;
@@ -44,7 +47,13 @@ export function Button(props: ButtonProps) {
       style={[styles.button, background && styles.contained, { backgroundColor, flexGrow }]}
     >
       {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
-      <AppText variant="titleSmall" color={color} align="center" style={isBusy && styles.hidden}>
+      <AppText
+        variant="titleSmall"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={isBusy && styles.hidden}
+      >
         {label}
       </AppText>
       {isBusy && (

@@ -8,13 +8,10 @@ import { estimateWidestText } from '@/hooks/useFittedFont';
 
 type DataTableProps = { label: string; headings: string[]; rows: string[][] };
 
-/** The estimate is for bold text, which is wider than the table's medium weight. */
-const MEDIUM_WEIGHT_WIDTH_RATIO = 0.95;
-
 /** A table of numbers. It scrolls sideways rather than wrap or cut a cell. */
 export function DataTable({ label, headings, rows }: DataTableProps) {
   const { fontScale } = useWindowDimensions();
-  const emSize = TYPOGRAPHY.labelSmall.fontSize * fontScale * MEDIUM_WEIGHT_WIDTH_RATIO;
+  const emSize = TYPOGRAPHY.labelSmall.fontSize * fontScale;
   const columnWidths = headings.map((heading, columnIndex) => {
     // Tabular digits all have the width of an 8.
     const cells = rows.map((row) => (row[columnIndex] ?? '').replace(/\d/g, '8'));

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
 import type { ColorRole, Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+
+/** Larger text needs the badge's width to keep words whole. */
+const MAX_FONT_SCALE_WITH_BADGE = 1.5;
 
 export type GroupRowProps = {
   icon: IconName;
@@ -28,9 +31,11 @@ export function GroupRow({
   value,
   children,
 }: GroupRowProps) {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View style={styles.row}>
-      <IconBadge icon={icon} tone={tone} size="small" />
+      {fontScale <= MAX_FONT_SCALE_WITH_BADGE && <IconBadge icon={icon} tone={tone} size="small" />}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <AppText variant="titleSmall" color={titleColor}>

@@ -187,3 +187,12 @@ test('allows at most four offers', async () => {
 
   expect(screen.queryByText('Add another offer')).toBeNull();
 });
+
+test('copies the first offer’s amount to another in one tap', async () => {
+  const { user } = await openTool('Loan Comparison');
+  await fillFields(user, { 'Principal, Offer 1': '500000' });
+
+  await pressButton(user, 'Same amount and tenure');
+
+  expect(screen.getByLabelText('Principal, Offer 2')).toHaveDisplayValue('5,00,000');
+});
