@@ -67,6 +67,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: "Literal[value='web']", message: 'Browser code belongs in dev/.' },
+        {
+          selector: "Property[key.name='flexBasis']",
+          message: 'Use width: Fabric keeps the first flexBasis of a view when the style changes.',
+        },
       ],
     },
   },

@@ -65,7 +65,7 @@ export function AmountInput({ ref, text, error, autoFocus, onChangeText }: Amoun
           onChangeText={onChangeText}
           style={[
             styles.input,
-            { fontSize: font.fontSize, flexBasis: estimateTextWidth(visibleText) * font.fontSize },
+            { fontSize: font.fontSize, width: estimateTextWidth(visibleText) * font.fontSize },
           ]}
         />
       </View>

@@ -1,6 +1,9 @@
 import { Fragment, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardController,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { FINANCE_TOOL_BADGES } from '@/components/finance/tool-appearance';
@@ -33,13 +36,12 @@ export function FinanceScreen({ form, fields, placeholder, children }: FinanceSc
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const revealedCountRef = useRef(0);
 
-  function revealResult({ nativeEvent }: LayoutChangeEvent) {
+  async function revealResult({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (revealedCountRef.current === form.calculationCount) return;
     revealedCountRef.current = form.calculationCount;
-    scrollRef.current?.scrollTo({
-      y: nativeEvent.layout.y - RESULT_TOP_MARGIN,
-      animated: !isMotionReduced,
-    });
+    // The scroll view restores its own offset on every frame while the keyboard closes.
+    await KeyboardController.dismiss();
+    scrollRef.current?.scrollTo({ y: layout.y - RESULT_TOP_MARGIN, animated: !isMotionReduced });
   }
 
   return (

@@ -27,7 +27,7 @@ export function InterestBreakdown({ principal, totalInterest, lines }: InterestB
           { label: 'Interest', value: totalInterest, color: 'tertiary' },
         ]}
       />
-      <View style={[styles.lines, { flexBasis: MIN_LINES_WIDTH * fontScale }]}>
+      <View style={[styles.lines, { width: MIN_LINES_WIDTH * fontScale }]}>
         <ReportLines
           lines={lines}
           format={useNumberFormat()}
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.md,
   },
-  lines: { flexGrow: 1, flexShrink: 1 },
+  // No flexShrink: Yoga would give the row's only flexible child a basis of 0, and never wrap it.
+  lines: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -13,7 +13,7 @@ const ERROR_TEXTS: Record<BackupErrorCode, { title: string; advice: string }> = 
   },
   damaged: {
     title: 'This backup is incomplete or damaged',
-    advice: 'Download or copy it again, or choose an older backup.',
+    advice: 'Download it to this phone and choose it again, or try an older backup.',
   },
   otherApp: {
     title: 'This file belongs to another app',

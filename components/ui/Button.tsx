@@ -32,7 +32,7 @@ type ButtonProps = {
 };
 
 export function Button(props: ButtonProps) {
-  const { label, variant = 'filled', icon, disabled, isBusy, flexGrow, onPress } = props;
+  const { label, variant = 'filled', icon, disabled, isBusy = false, flexGrow, onPress } = props;
   const { colors } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant];
   const color = disabled ? 'onSurfaceVariant' : foreground;

@@ -12,7 +12,7 @@ export function Columns({ minColumnWidth = 150, gap = SPACING.md, children }: Co
   return (
     <View style={[styles.row, { gap }]}>
       {Children.map(children, (child) => (
-        <View style={[styles.column, { flexBasis: minColumnWidth * fontScale }]}>{child}</View>
+        <View style={[styles.column, { width: minColumnWidth * fontScale }]}>{child}</View>
       ))}
     </View>
   );

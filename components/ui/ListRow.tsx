@@ -36,7 +36,7 @@ export function ListRow({
     <Touchable {...touchableProps} style={[styles.row, useSurfaceStyle()]}>
       <IconBadge {...badge} />
       <View style={styles.content}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <View style={[styles.text, { width: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="titleSmall">{title}</AppText>
           <AppText variant="labelSmall" color="onSurfaceVariant" numberOfLines={maxSummaryLines}>
             {summary}

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,12 +15,9 @@ export function QueryFallback({ query }: QueryFallbackProps) {
 
   if (query.status !== 'error') {
     return (
-      <ActivityIndicator
-        aria-label="Loading"
-        size="large"
-        color={colors.primary}
-        style={styles.spinner}
-      />
+      <View accessible role="progressbar" aria-label="Loading" style={styles.spinner}>
+        <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      </View>
     );
   }
   return (

@@ -26,7 +26,7 @@ export function TopTabs<Value>({ options, value, onChange }: SelectionProps<Valu
             <Touchable
               key={option.label}
               role="tab"
-              aria-label={option.description}
+              aria-label={option.description ?? option.label}
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
               style={styles.tab}

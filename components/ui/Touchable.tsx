@@ -15,12 +15,16 @@ export type TouchableProps = Omit<PressableProps, 'style'> & {
 };
 
 /** The base of every control: a ripple on Android and reduced opacity elsewhere. */
-export function Touchable({ style, pressedStyle, ...pressableProps }: TouchableProps) {
+export function Touchable(props: TouchableProps) {
+  // Android re-enables a view only for an explicit false, never for undefined.
+  const { role = 'button', disabled = false, style, pressedStyle, ...pressableProps } = props;
   const { colors } = useTheme();
 
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, and would read one as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
+      disabled={disabled}
       android_ripple={{ color: colors.ripple, foreground: true }}
       {...pressableProps}
       style={({ pressed }) => [styles.clipped, style, pressed && [styles.pressed, pressedStyle]]}

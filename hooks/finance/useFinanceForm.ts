@@ -1,6 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useRepositories } from '@/context/DatabaseContext';
 import { buildFinanceEntry } from '@/domain/finance/finance-history';
@@ -75,7 +74,6 @@ export function useFinanceForm<Values extends object, Input, Result, Errors>(
   }
 
   function calculateResult() {
-    Keyboard.dismiss();
     setCalculatedInputJson(inputJson);
     setCalculationCount(calculationCount + 1);
     saveResult();

@@ -28,6 +28,9 @@ export function DatePickerDialog({
     <Modal transparent animationType="fade" aria-label="Choose a date" onRequestClose={onDismiss}>
       <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+          <Text role="heading" style={[styles.title, { color: colors.onSurface }]}>
+            Choose a date
+          </Text>
           {children}
           <View style={styles.actions}>
             {actions.map(({ label, onPress }) => (
@@ -50,6 +53,7 @@ export function DatePickerDialog({
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   dialog: { borderRadius: RADII.dialog, padding: SPACING.sm },
+  title: { ...TYPOGRAPHY.titleMedium, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
   action: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.lg },
   pressed: { opacity: 0.6 },

@@ -21,7 +21,7 @@ export function selectOption(user, name) {
 /** Matches the label alone, because History's tabs show the same text as two main tabs. */
 export async function openTab(user, ...names) {
   for (const name of names) {
-    await user.press(screen.queryByLabelText(name) ?? screen.getByRole('tab', { name }));
+    await user.press(screen.getByLabelText(name));
     await advanceTime();
   }
 }

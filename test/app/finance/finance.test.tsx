@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { TYPICAL_INPUTS } from '@/test/support/finance-inputs';
 import { renderApp } from '@/test/support/render-app';
@@ -195,4 +196,22 @@ test('copies the first offer’s amount to another in one tap', async () => {
   await pressButton(user, 'Same amount and tenure');
 
   expect(screen.getByLabelText('Principal, Offer 2')).toHaveDisplayValue('5,00,000');
+});
+
+test('enables Calculate with an explicit false, which Android needs', async () => {
+  const { user } = await openTool('GST');
+
+  await fillFields(user, { Amount: '100' });
+
+  expect(screen.getByLabelText('Calculate').props.accessibilityState.disabled).toBe(false);
+});
+
+test('dismisses the keyboard when a result is laid out', async () => {
+  await calculateTypical('GST');
+
+  fireEvent(screen.getByText('Saved to history'), 'layout', {
+    nativeEvent: { layout: { y: 500 } },
+  });
+
+  expect(KeyboardController.dismiss).toHaveBeenCalledTimes(1);
 });
