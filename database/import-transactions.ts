@@ -5,11 +5,12 @@ import type { RowIdentitySource } from '@/database/row-identity';
 import { scanTransactions } from '@/database/transaction-queries';
 import { insertTransactions } from '@/database/transaction-repo';
 import type { ImportedRow } from '@/domain/business/csv/csv-format';
+import { createDuplicateIndex } from '@/domain/business/csv/duplicate-index';
 import {
   createImportPlan,
   getCategoryKey,
-  getRowKey,
   type ImportPlan,
+  type PlanOptions,
 } from '@/domain/business/csv/import-plan';
 import { buildTransferEntry } from '@/domain/business/transfer-history';
 import { extendDateRange, type DateRange } from '@/domain/dates/date-range';
@@ -33,23 +34,24 @@ async function findDateRange(
 export async function planImport(
   executor: SqlExecutor,
   rows: ImportedRow[],
-  onProgress: ProgressListener,
+  { skipsSimilarRows, onProgress }: PlanOptions,
 ): Promise<ImportPlan> {
-  const rowCounts = new Map<string, number>();
-
-  function countRows(page: ImportedRow[]) {
-    for (const rowKey of page.map(getRowKey))
-      rowCounts.set(rowKey, (rowCounts.get(rowKey) ?? 0) + 1);
-  }
-
+  const duplicates = createDuplicateIndex();
   const dateRange = await findDateRange(rows, scaleProgress(onProgress, 0, 0.1));
   await scanTransactions(
     executor,
     { dateRange },
-    { onPage: countRows, onProgress: scaleProgress(onProgress, 0.1, 0.6) },
+    {
+      onPage: (page) => page.forEach(duplicates.addTransaction),
+      onProgress: scaleProgress(onProgress, 0.1, 0.5),
+    },
   );
-  const categories = await selectCategories(executor);
-  return createImportPlan(rows, { categories, rowCounts }, scaleProgress(onProgress, 0.6, 1));
+
+  const ledger = { categories: await selectCategories(executor), duplicates };
+  return createImportPlan(rows, ledger, {
+    skipsSimilarRows,
+    onProgress: scaleProgress(onProgress, 0.5, 1),
+  });
 }
 
 /** Stores the new categories, the new rows and one history entry, or none of them. */

@@ -1,5 +1,6 @@
 import { Decimal } from 'decimal.js';
 
+import { stripCurrency } from '@/domain/currency';
 import { acceptField, rejectField, type FieldResult } from '@/domain/field-result';
 import {
   formatNumber,
@@ -19,7 +20,6 @@ const MINOR_UNITS_PER_MAJOR_UNIT = 100;
 const MAX_AMOUNT = 1_000_000_000;
 
 const RUPEE_FORMAT: NumberFormat = { currencySymbol: RUPEE_SYMBOL, decimals: MINOR_UNIT_DECIMALS };
-const CURRENCY_AFFIX = /^(?:[₹$€£¥]|rs\.?|inr)|(?:[₹$€£¥]|rs\.?|inr|\/-)$/gi;
 
 export function isMinorUnits(value: unknown): value is MinorUnits {
   return Number.isInteger(value);
@@ -33,11 +33,6 @@ export function asMinorUnits(value: number): MinorUnits {
 
 export function convertToMajorUnits(amount: MinorUnits): number {
   return amount / MINOR_UNITS_PER_MAJOR_UNIT;
-}
-
-/** Removes a currency marker from either end: `Rs. 500/-` → `500`. */
-export function stripCurrency(text: string): string {
-  return text.trim().replace(CURRENCY_AFFIX, '').trim();
 }
 
 type AmountOptions = {

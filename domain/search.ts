@@ -1,3 +1,4 @@
+import { replaceCurrencyMarkers } from '@/domain/currency';
 import { convertDigitsToAscii } from '@/domain/numbers/parse-number';
 
 // Search text is stored in the database, so a change to this normalisation needs a migration.
@@ -22,12 +23,17 @@ const STANDALONE_TOKEN = new RegExp(
   'g',
 );
 const GROUPED_INTEGER = /\d{1,3}(?:,\d{2,3})*,\d{3}(?!\d)/g;
-const CURRENCY_SYMBOL_BEFORE_DIGIT = /[₹$€£¥]\s?(?=\d)/g;
 
 function normalizeText(text: string): string {
-  return convertDigitsToAscii(text.normalize('NFC').toLowerCase())
-    .replace(/[−×÷‘’“”]/g, (character) => KEYBOARD_EQUIVALENTS[character] ?? character)
-    .replace(CURRENCY_SYMBOL_BEFORE_DIGIT, '');
+  const foldedText = convertDigitsToAscii(text.normalize('NFC').toLowerCase());
+  return replaceCurrencyMarkers(foldedText, '').replace(
+    /[−×÷‘’“”]/g,
+    (character) => KEYBOARD_EQUIVALENTS[character] ?? character,
+  );
+}
+
+function removeDigitCommas(text: string): string {
+  return text.replace(/(\d),(?=\d|$)/g, '$1');
 }
 
 /** Puts one space before every word, number and symbol: `rice(5kg)` → ` rice ( 5 kg )`. */
@@ -37,8 +43,10 @@ function delimitTokens(text: string): string {
 
 /** Builds the stored text that the terms of `parseSearchTerms` are matched against. */
 export function buildSearchText(parts: (string | number | null)[]): string {
-  const text = normalizeText(parts.join(' '));
-  return delimitTokens(text.replace(GROUPED_INTEGER, (digits) => digits.replaceAll(',', '')));
+  const text = normalizeText(parts.join(' ')).replace(GROUPED_INTEGER, removeDigitCommas);
+  // A list such as 12,13 is stored both as its numbers and as a query spells it.
+  const listWords = text.split(' ').filter((word) => /\d,\d/.test(word));
+  return delimitTokens([text, ...listWords.map(removeDigitCommas)].join(' '));
 }
 
 /**
@@ -46,7 +54,7 @@ export function buildSearchText(parts: (string | number | null)[]): string {
  * term. A term starts with a space, so it matches only at the start of a word.
  */
 export function parseSearchTerms(query: string): string[] {
-  // A query can end in the middle of a grouped number, so every comma after a digit is dropped.
-  const words = normalizeText(query).replace(/(\d),/g, '$1').split(/\s+/);
-  return words.filter(Boolean).map(delimitTokens);
+  // A query can end in the middle of a grouped number, so its commas are dropped whatever they group.
+  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  return words.map(removeDigitCommas).map(delimitTokens);
 }

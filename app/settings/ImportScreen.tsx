@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { DateOrderQuestion } from '@/components/settings/DateOrderQuestion';
 import { ImportErrors } from '@/components/settings/ImportErrors';
 import { ImportIntroduction } from '@/components/settings/ImportIntroduction';
 import { ImportPreview } from '@/components/settings/ImportPreview';
+import { DateOrderQuestion, SimilarRowsQuestion } from '@/components/settings/ImportQuestions';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -62,13 +62,21 @@ export function ImportScreen() {
     <Screen {...APP_BAR} footer={renderFooter()}>
       {(!result || result.kind === 'cancelled') && <ImportIntroduction />}
       {result?.kind === 'invalid' && <ImportErrors errors={result.errors} />}
-      {result?.kind === 'ambiguous' && (
+      {result?.kind === 'ambiguousDate' && (
         <DateOrderQuestion
           dateCell={result.dateCell}
-          onAnswer={(dateOrder) => check.mutate({ csvText: result.csvText, dateOrder })}
+          onAnswer={(dateOrder) => check.mutate({ ...result.request, dateOrder })}
         />
       )}
-      {result?.kind === 'valid' && <ImportPreview plan={result.plan} />}
+      {result?.kind === 'similarRows' && (
+        <SimilarRowsQuestion
+          rowCount={result.rowCount}
+          onAnswer={(skipsSimilarRows) => check.mutate({ ...result.request, skipsSimilarRows })}
+        />
+      )}
+      {result?.kind === 'valid' && (
+        <ImportPreview plan={result.plan} ignoredColumns={result.ignoredColumns} />
+      )}
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { FAB_CLEARANCE } from '@/constants/layout';
 import { NO_LEDGER_FILTERS, type LedgerFilters } from '@/context/business-store';
 import { useCurrentDate } from '@/context/CurrentDateContext';
 import { useStores } from '@/context/StoresContext';
-import { canShowProfit, type LedgerRow } from '@/domain/business/transaction';
+import { hasContentFilter, type LedgerRow } from '@/domain/business/transaction';
 import { resolveDateRange } from '@/domain/dates/date-range';
 import { groupRowsByDate, type DatedListItem } from '@/domain/dates/group-by-date';
 import { useLedgerRows } from '@/hooks/business/useTransactionQueries';
@@ -40,7 +40,7 @@ export function LedgerSection() {
   };
   const query = useLedgerRows(filter);
   const items = useMemo(() => groupRowsByDate(query.rows, (row) => row.date), [query.rows]);
-  const isFiltered = dateSelection !== 'all' || !canShowProfit(filter);
+  const isFiltered = dateSelection !== 'all' || hasContentFilter(filter);
 
   function changeFilters(changes: Partial<LedgerFilters>) {
     businessStore.setState(({ ledger }) => ({ ledger: { ...ledger, ...changes } }));

@@ -19,9 +19,9 @@ import { useNumberFormat } from '@/hooks/useNumberFormat';
 
 const MAX_LISTED_CATEGORIES = 20;
 
-type ImportPreviewProps = { plan: ImportPlan };
+type ImportPreviewProps = { plan: ImportPlan; ignoredColumns: string[] };
 
-export function ImportPreview({ plan }: ImportPreviewProps) {
+export function ImportPreview({ plan, ignoredColumns }: ImportPreviewProps) {
   const { newRows, skippedCount, newCategories, dateRange, amounts } = plan;
   const format = useNumberFormat();
   const unlistedCount = newCategories.length - MAX_LISTED_CATEGORIES;
@@ -52,6 +52,12 @@ export function ImportPreview({ plan }: ImportPreviewProps) {
           />
         ))}
       </Card>
+      {ignoredColumns.length > 0 && (
+        <Banner
+          icon="warning-amber"
+          tone="tertiary"
+        >{`Columns left out: ${ignoredColumns.join(', ')}. To keep one, rename it to note or category.`}</Banner>
+      )}
       {skippedCount > 0 && (
         <Banner
           icon="done-all"

@@ -55,9 +55,18 @@ export type TransactionFilter = ClassificationFilter & {
   searchQuery?: string;
 };
 
+/** True when `filter` selects by anything but the date. */
+export function hasContentFilter({
+  type,
+  categoryId,
+  searchQuery = '',
+}: TransactionFilter): boolean {
+  return type !== undefined || categoryId !== undefined || searchQuery.trim() !== '';
+}
+
 /** Profit is meaningful only over every transaction of a date range. */
-export function canShowProfit({ type, categoryId, searchQuery = '' }: TransactionFilter): boolean {
-  return type === undefined && categoryId === undefined && searchQuery.trim() === '';
+export function canShowProfit(filter: TransactionFilter): boolean {
+  return !hasContentFilter(filter);
 }
 
 /** Trims `text`. An empty note is null. */

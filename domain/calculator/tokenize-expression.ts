@@ -1,5 +1,5 @@
-import { SYMBOL_TOKENS, type Token } from '@/domain/calculator/token';
-import { stripCurrency } from '@/domain/money';
+import { isNumeric, SYMBOL_TOKENS, type Token } from '@/domain/calculator/token';
+import { replaceCurrencyMarkers, stripCurrency } from '@/domain/currency';
 import { convertDigitsToAscii, parseDecimalDigits } from '@/domain/numbers/parse-number';
 
 /**
@@ -9,6 +9,7 @@ import { convertDigitsToAscii, parseDecimalDigits } from '@/domain/numbers/parse
 const NUMBER_PREFIX = /^([\d.](?:[\d.,]|\s(?=\d))*)(E[+-]?\d+|e-\d+)?/;
 
 const KEYPAD_EQUIVALENTS: [RegExp, string][] = [
+  [/\/-(?![\d.(])/g, ''], // The rupee suffix of 500/-
   [/(\d)e([+-]?\d)/g, '$1E$2'],
   [/(^|[^E])[-–]/g, '$1−'],
   [/\*\*/g, '^'],
@@ -16,7 +17,7 @@ const KEYPAD_EQUIVALENTS: [RegExp, string][] = [
   [/\//g, '÷'],
   [/sqrt/g, '√'],
   [/pi/g, 'π'],
-  [/[₹$€£¥]|=$/g, ''],
+  [/=$/, ''],
 ];
 
 function createNumberToken(digitsText: string, exponentText: string | undefined): Token | null {
@@ -26,7 +27,8 @@ function createNumberToken(digitsText: string, exponentText: string | undefined)
   const integer = digits.integer.replace(/^0+(?=\d)/, '');
   const text = digits.fraction === '' ? integer : `${integer}.${digits.fraction}`;
   if (exponentText === undefined) return { kind: 'number', text };
-  return { kind: 'result', text: text + exponentText.toLowerCase() };
+  const valueText = text + exponentText.toLowerCase();
+  return Number.isFinite(Number(valueText)) ? { kind: 'result', text: valueText } : null;
 }
 
 /** Reads keypad notation. Returns null when `expressionText` contains anything else. */
@@ -39,7 +41,7 @@ export function tokenizeExpression(expressionText: string): Token[] | null {
     const token = numberText
       ? createNumberToken(digitsText, exponentText)
       : SYMBOL_TOKENS.find(({ text }) => remainingText.startsWith(text));
-    if (!token) return null;
+    if (!token || (isNumeric(token) && isNumeric(tokens.at(-1)))) return null;
 
     tokens.push(token);
     remainingText = remainingText.slice((numberText ?? token.text).length).trimStart();
@@ -53,7 +55,12 @@ export function tokenizePastedText(pastedText: string): Token[] | null {
   // Separate lines or spreadsheet cells would otherwise be read as one space-grouped number.
   if (/[\t\r\n]/.test(line)) return null;
 
+  // Two spaces keep ₹100 ₹200 from joining into one space-grouped number.
+  const unmarkedLine = replaceCurrencyMarkers(line, '  ');
   return tokenizeExpression(
-    KEYPAD_EQUIVALENTS.reduce((text, [pattern, symbol]) => text.replace(pattern, symbol), line),
+    KEYPAD_EQUIVALENTS.reduce(
+      (text, [pattern, symbol]) => text.replace(pattern, symbol),
+      unmarkedLine,
+    ),
   );
 }

@@ -84,10 +84,12 @@ export const SETTINGS_FLOWS: Flow[] = [
       await inspectState('errors');
       await app.chooseFile(
         'Choose CSV file',
-        `${HEADER}\n03/04/2026,sale,Dairy,1250.50,\n05/04/2026,purchase,Stock,900,\n2027-01-08,expense,,12000,Shop rent`,
+        `${HEADER},bill\n03/04/2026,sale,Dairy,1250.50,\n05/04/2026,purchase,Stock,900,\n2027-01-08,expense,Rent,12000,Shop rent`,
       );
       await inspectState('date-order');
       await app.pressButton(/Day first/);
+      await inspectState('similar-rows');
+      await app.pressButton('Yes, skip them');
       await inspectState('preview');
       await app.pressButton('Import');
       await inspectState('done');

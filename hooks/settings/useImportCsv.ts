@@ -1,40 +1,48 @@
 import { useCurrentDate } from '@/context/CurrentDateContext';
 import { useAppStorage } from '@/context/DatabaseContext';
 import { applyImportPlan } from '@/database/import-transactions';
+import { listIgnoredColumns } from '@/domain/business/csv/find-header';
 import type { ImportError } from '@/domain/business/csv/import-error';
 import type { ImportPlan } from '@/domain/business/csv/import-plan';
-import type { DateOrder } from '@/domain/business/csv/parse-csv-date';
 import type { ProgressListener } from '@/domain/progress';
 import { LEDGER_SCOPES, useTask } from '@/hooks/useTask';
-import { previewImport, readCsvFile } from '@/services/business/import-csv';
+import { previewImport, readCsvFile, type ImportAnswers } from '@/services/business/import-csv';
 
-type CheckRequest = { csvText: string; dateOrder?: DateOrder };
+type CheckRequest = ImportAnswers & { csvText: string };
 
 type CheckResult =
   | { kind: 'cancelled' }
   | { kind: 'invalid'; errors: ImportError[] }
-  | { kind: 'ambiguous'; csvText: string; dateCell: string }
-  | { kind: 'valid'; plan: ImportPlan };
+  | { kind: 'ambiguousDate'; request: CheckRequest; dateCell: string }
+  | { kind: 'similarRows'; request: CheckRequest; rowCount: number }
+  | { kind: 'valid'; plan: ImportPlan; ignoredColumns: string[] };
 
 export function useImportCsv() {
   const storage = useAppStorage();
   const currentDate = useCurrentDate();
 
   async function checkText(
-    { csvText, dateOrder }: CheckRequest,
+    request: CheckRequest,
     onProgress: ProgressListener,
   ): Promise<CheckResult> {
+    const { csvText, ...answers } = request;
     const preview = await previewImport(storage.database, csvText, {
+      ...answers,
       currentDate,
-      dateOrder,
       onProgress,
     });
-    if (preview.ok) return { kind: 'valid', plan: preview.plan };
+    if (!preview.ok) {
+      const dateCell = preview.errors.find(({ code }) => code === 'ambiguousDateOrder')?.value;
+      return dateCell
+        ? { kind: 'ambiguousDate', request, dateCell }
+        : { kind: 'invalid', errors: preview.errors };
+    }
 
-    const dateCell = preview.errors.find(({ code }) => code === 'ambiguousDateOrder')?.value;
-    return dateCell
-      ? { kind: 'ambiguous', csvText, dateCell }
-      : { kind: 'invalid', errors: preview.errors };
+    const { plan } = preview;
+    if (plan.similarCount > 0 && answers.skipsSimilarRows === undefined) {
+      return { kind: 'similarRows', request, rowCount: plan.similarCount };
+    }
+    return { kind: 'valid', plan, ignoredColumns: listIgnoredColumns(csvText) };
   }
 
   async function checkPickedFile(onProgress: ProgressListener): Promise<CheckResult> {

@@ -26,20 +26,26 @@ export async function readCsvFile(
   }
 }
 
-type PreviewOptions = { currentDate: IsoDate; dateOrder?: DateOrder; onProgress: ProgressListener };
+/** The user's answers to what a file leaves ambiguous. */
+export type ImportAnswers = { dateOrder?: DateOrder; skipsSimilarRows?: boolean };
+
+type PreviewOptions = ImportAnswers & { currentDate: IsoDate; onProgress: ProgressListener };
 
 export async function previewImport(
   database: Database,
   csvText: string,
-  { onProgress, ...parseOptions }: PreviewOptions,
+  { currentDate, dateOrder, skipsSimilarRows, onProgress }: PreviewOptions,
 ): Promise<{ ok: true; plan: ImportPlan } | ImportFailure> {
   const parsed = await parseTransactionsCsv(csvText, {
-    ...parseOptions,
+    currentDate,
+    dateOrder,
     onProgress: scaleProgress(onProgress, 0, 0.7),
   });
   if (!parsed.ok) return parsed;
-  return {
-    ok: true,
-    plan: await planImport(database, parsed.rows, scaleProgress(onProgress, 0.7, 1)),
-  };
+
+  const plan = await planImport(database, parsed.rows, {
+    skipsSimilarRows,
+    onProgress: scaleProgress(onProgress, 0.7, 1),
+  });
+  return { ok: true, plan };
 }

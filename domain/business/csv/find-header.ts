@@ -2,11 +2,12 @@ import { parse } from 'papaparse';
 
 import { CSV_COLUMNS, type CsvColumn } from '@/domain/business/csv/csv-format';
 import { createImportFailure, type ImportFailure } from '@/domain/business/csv/import-error';
+import { isOneOf } from '@/domain/type-guards';
 
 /** `\n` also reads CRLF files and files that mix both, because cells are trimmed. */
 export type CsvDialect = { delimiter: string; newline: '\n' | '\r' };
 
-type CsvHeader = {
+export type CsvHeader = {
   dialect: CsvDialect;
   /** The number of records above the header, such as a title. */
   recordIndex: number;
@@ -25,7 +26,8 @@ function normalizeColumnName(cell: string): string {
     .replace(/\(.*\)|"/g, '')
     .trim()
     .toLowerCase()
-    .replace(/^notes$/, 'note');
+    .replace(/^notes$/, 'note')
+    .replace(/^categories$/, 'category');
 }
 
 function listMissingColumns(columnNames: string[]): CsvColumn[] {
@@ -71,4 +73,12 @@ export function findHeader(csvText: string): HeaderResult {
     code: 'missingHeader',
     message: `The file needs a heading row with date, type and amount. Missing: ${missingColumns.join(', ')}.`,
   });
+}
+
+export function listIgnoredColumns(csvText: string): string[] {
+  const result = findHeader(csvText);
+  const isImported = isOneOf(CSV_COLUMNS);
+  return result.ok
+    ? result.header.columnNames.filter((name) => name !== '' && !isImported(name))
+    : [];
 }

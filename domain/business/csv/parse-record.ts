@@ -9,6 +9,7 @@ import {
   type CsvColumn,
   type ImportedRow,
 } from '@/domain/business/csv/csv-format';
+import type { CsvHeader } from '@/domain/business/csv/find-header';
 import {
   createImportFailure,
   type ImportError,
@@ -16,6 +17,7 @@ import {
 } from '@/domain/business/csv/import-error';
 import type { CsvRecord } from '@/domain/business/csv/read-records';
 import { parseNote, TRANSACTION_TYPES, type TransactionType } from '@/domain/business/transaction';
+import { stripCurrency } from '@/domain/currency';
 import type { IsoDate } from '@/domain/dates/iso-date';
 import { acceptField, combineFields, rejectField, type FieldResult } from '@/domain/field-result';
 import { parseAmount, type MinorUnits } from '@/domain/money';
@@ -53,32 +55,52 @@ function parseCategory(cell: string): FieldResult<string | null> {
   return isUncategorised ? acceptField(null) : parseCategoryName(unescapeFormula(cell), []);
 }
 
-/** Detects a cell that an unquoted delimiter has split, as in the amount `1,250.50`. */
-function hasSplitCell({ cells }: CsvRecord, columnNames: string[]): boolean {
-  const extraCells = cells.slice(columnNames.length);
-  if (extraCells.length === 0) return false;
+/** Returns the amount that an unquoted grouping comma may have split, such as `1,250.50`. */
+function findSplitAmount(
+  { cells }: CsvRecord,
+  { columnNames, dialect }: CsvHeader,
+): string | undefined {
+  const amountIndex = columnNames.indexOf('amount');
+  // Any other column after the amount, such as a balance, is expected to hold numbers.
+  const isTextNext = ['note', 'category', ''].includes(columnNames[amountIndex + 1] ?? '');
+  if (dialect.delimiter !== ',' || !isTextNext) return undefined;
 
-  const cellAfterAmount = cells[columnNames.indexOf('amount') + 1] ?? '';
-  return extraCells.some((cell) => cell.trim() !== '') || /^\d{1,3}(\.\d+)?$/.test(cellAfterAmount);
+  const remainder = /^(\d\d,)*\d{3}(\.\d\d?)?(?=,|$)/.exec(
+    cells
+      .slice(amountIndex + 1)
+      .join(',')
+      .trimEnd(),
+  )?.[0];
+  const leadingDigits = stripCurrency(cells[amountIndex] ?? '');
+  return remainder && /^\d{1,3}$/.test(leadingDigits) ? `${leadingDigits},${remainder}` : undefined;
 }
 
-function findStructureMessage(record: CsvRecord, columnNames: string[]): string | null {
+function findStructureMessage(record: CsvRecord, header: CsvHeader): string | null {
   if (record.hasQuoteError) return 'A quotation mark (") is misplaced or never closed';
-  if (!hasSplitCell(record, columnNames)) return null;
-  return 'This row has more cells than the heading row. Put quotes around a value that contains a comma';
+
+  const splitAmount = findSplitAmount(record, header);
+  if (splitAmount)
+    return `“${splitAmount}” could be one amount or two cells. Write the amount with decimals and no comma, like 1250.00`;
+
+  const hasExtraCells = record.cells
+    .slice(header.columnNames.length)
+    .some((cell) => cell.trim() !== '');
+  return hasExtraCells
+    ? 'This row has more cells than the heading row. Put quotes around a value that contains a comma'
+    : null;
 }
 
 export function parseRecord(
   record: CsvRecord,
-  columnNames: string[],
+  header: CsvHeader,
   parseDateCell: DateCellParser,
 ): { ok: true; row: ImportedRow } | ImportFailure {
   const { line } = record;
-  const structureMessage = findStructureMessage(record, columnNames);
+  const structureMessage = findStructureMessage(record, header);
   if (structureMessage)
     return createImportFailure({ code: 'malformedRow', line, message: structureMessage });
 
-  const readCell = (column: CsvColumn) => getCell(record, columnNames, column);
+  const readCell = (column: CsvColumn) => getCell(record, header.columnNames, column);
   const { input, errors } = combineFields({
     date: parseDateCell(readCell('date')),
     type: parseType(readCell('type')),

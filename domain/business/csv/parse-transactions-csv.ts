@@ -56,7 +56,8 @@ export async function parseTransactionsCsv(
   const headerResult = findHeader(text);
   if (!headerResult.ok) return headerResult;
 
-  const { dialect, recordIndex, columnNames } = headerResult.header;
+  const { header } = headerResult;
+  const { dialect, recordIndex, columnNames } = header;
   const records = await readRecords(text, dialect, scaleProgress(onProgress, 0, 0.3));
   const { dataRecords, dateIndex } = await scanRecords(
     records.slice(recordIndex + 1),
@@ -88,7 +89,7 @@ export async function parseTransactionsCsv(
 
   function parseBatch(batch: CsvRecord[]) {
     for (const record of batch) {
-      const result = parseRecord(record, columnNames, parseDateCell);
+      const result = parseRecord(record, header, parseDateCell);
       if (result.ok) rows.push(result.row);
       else errors.push(...result.errors);
     }

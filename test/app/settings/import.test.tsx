@@ -57,3 +57,20 @@ test('tells how to save a file that is not UTF-8', async () => {
 
   expect(screen.getByText(/pick “CSV UTF-8”/)).toBeOnTheScreen();
 });
+
+test.each([
+  ['Yes, skip them', 'Nothing new to import'],
+  ['No, add them', 'New transactions'],
+])('for a row that differs only in category, "%s" shows "%s"', async (answer, expected) => {
+  const user = await chooseCsv(`${HEADER}2027-01-08,sale,Former name,100`);
+
+  await pressButton(user, answer);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('names the columns that it leaves out', async () => {
+  await chooseCsv('Date,Type,Amount,Description\n2026-03-31,sale,5,Milk');
+
+  expect(screen.getByText(/^Columns left out: description\./)).toBeOnTheScreen();
+});

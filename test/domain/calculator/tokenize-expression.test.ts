@@ -10,6 +10,9 @@ test.each([
   ['-1250.5', '-1250.5'],
   ['−₹300.00', '-300'],
   ['Rs. 500/-', '500'],
+  ['500/- + 200/-', '700'],
+  ['Rs. 500 - Rs. 200', '300'],
+  ['6/-2', '-3'],
   ['12,5', '12.5'],
   ['12 * 3 / 4 - 1 =', '8'],
   ['₹40 x 3\n', '120'],
@@ -20,9 +23,16 @@ test.each([
   expect(formatPlainResult(value)).toBe(expected);
 });
 
-test.each(['', 'hello', '1,2,3', '1.2.3', '12 34', '100\n200', '100\t200'])(
-  'refuses to paste %p',
-  (pastedText) => {
-    expect(tokenizePastedText(pastedText)).toBeNull();
-  },
-);
+test.each([
+  '',
+  'hello',
+  '1,2,3',
+  '1.2.3',
+  '12 34',
+  '₹100 ₹200',
+  '1e999999999999999999',
+  '100\n200',
+  '100\t200',
+])('refuses to paste %p', (pastedText) => {
+  expect(tokenizePastedText(pastedText)).toBeNull();
+});

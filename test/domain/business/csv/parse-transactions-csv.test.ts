@@ -57,6 +57,12 @@ test('reads a file without category and note columns', async () => {
   ]);
 });
 
+test('reads a small amount before a numeric extra column', async () => {
+  expect(
+    (await parseText('date,type,amount,balance\n2026-03-31,sale,5,250.50')).rows,
+  ).toMatchObject([{ amount: 5_00 }]);
+});
+
 test('reads the category Uncategorised as none', async () => {
   expect((await parseText(`${HEADER}\n2026-03-31,sale,uncategorised,1,`)).rows).toMatchObject([
     { categoryName: null },
@@ -161,6 +167,12 @@ test.each([
   ['duplicateColumn', 'two amount columns', 'date,type,amount,amount\n2026-03-31,sale,1,2'],
   ['noRows', 'only a header', HEADER],
   ['malformedRow', 'an unquoted comma in an amount', `${HEADER}\n2026-03-31,sale,,1,250.50,`],
+  ['malformedRow', 'an amount that runs into the note', `${HEADER}\n2026-03-31,sale,,₹1,250.50`],
+  [
+    'malformedRow',
+    'an amount that runs under a padded header',
+    `${HEADER},,\n2026-03-31,sale,,1,25,000`,
+  ],
   ['malformedRow', 'an unquoted comma in a note', `${HEADER}\n2026-03-31,sale,,1,Milk, curd`],
   ['malformedRow', 'an unclosed quote', `${HEADER}\n2026-03-31,sale,,1,"Milk\n2026-03-31,sale,,2,`],
   [
