@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { RestoreActions } from '@/components/settings/RestoreActions';
 import { RestoreSteps } from '@/components/settings/RestoreSteps';
+import { UndoRestoreRows } from '@/components/settings/UndoRestoreRows';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { useAppStorage } from '@/context/DatabaseContext';
 import { useStores } from '@/context/StoresContext';
@@ -14,7 +12,7 @@ import { useRecordCounts } from '@/hooks/settings/useBackupStatus';
 import { useResetCaches } from '@/hooks/settings/useResetCaches';
 import { useRestoreFlow } from '@/hooks/settings/useRestoreFlow';
 import { useTaskLock } from '@/hooks/useTaskLock';
-import { findUndoSource, restoreStagedBackup } from '@/services/settings/restore-backup';
+import { restoreStagedBackup } from '@/services/settings/restore-backup';
 
 const APP_BAR = { title: 'Restore a backup', navigationButton: 'back' } as const;
 
@@ -23,7 +21,7 @@ export function RestoreScreen() {
   const storage = useAppStorage();
   const { settingsStore } = useStores();
   const { data: phoneCounts } = useRecordCounts();
-  const [undoSource] = useState(() => findUndoSource(storage.files));
+
   const flow = useRestoreFlow(
     (onProgress) => restoreStagedBackup(storage, settingsStore.getState(), onProgress),
     useResetCaches(),
@@ -67,17 +65,10 @@ export function RestoreScreen() {
           title="Get your records back"
           message="Choose a Ginti backup file. You see what is in it before anything is replaced."
         />
-        {undoSource && (
-          <RowGroup>
-            <MenuRow
-              icon="undo"
-              title="Undo last restore"
-              description="Go back to the records that it replaced"
-              onPress={() => inspection.mutate(undoSource)}
-            />
-          </RowGroup>
-        )}
       </RestoreSteps>
+      {!inspection.isPending && !inspection.data?.ok && (
+        <UndoRestoreRows onSelect={inspection.mutate} />
+      )}
     </Screen>
   );
 }

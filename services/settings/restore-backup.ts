@@ -19,23 +19,28 @@ export const STAGED_FILE: StoredFile = { directory: 'cache', name: 'staged-backu
 
 const UNDO_FILE_NAME = /^before-restore-(\d+)\.db$/;
 
-/** Returns 0 for a file that is not an undo backup. */
-function getUndoGeneration({ name }: StoredFile): number {
-  return Number(UNDO_FILE_NAME.exec(name)?.[1] ?? 0);
-}
+/** Someone who tries several backups in turn must still be able to return to their own records. */
+const UNDO_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
-/** Newest first. There are two only when the app was closed during a restore. */
-function listUndoFiles(files: FileService): StoredFile[] {
+/** The data that one restore replaced. */
+export type UndoBackup = BackupSource & { file: StoredFile; createdAt: number };
+
+/** Newest first. */
+export function listUndoBackups(files: FileService): UndoBackup[] {
   return files
     .listFiles('documents')
-    .filter((file) => getUndoGeneration(file) > 0)
-    .sort((left, right) => getUndoGeneration(right) - getUndoGeneration(left));
-}
-
-/** Returns the backup of the data that the last restore replaced. */
-export function findUndoSource(files: FileService): BackupSource | null {
-  const [undoFile] = listUndoFiles(files);
-  return undoFile ? { copyTo: (destination) => files.copyFile(undoFile, destination) } : null;
+    .flatMap((file): UndoBackup[] => {
+      const match = UNDO_FILE_NAME.exec(file.name);
+      if (!match) return [];
+      return [
+        {
+          file,
+          createdAt: Number(match[1]),
+          copyTo: (destination) => files.copyFile(file, destination),
+        },
+      ];
+    })
+    .sort((left, right) => right.createdAt - left.createdAt);
 }
 
 /** Copies `source` to STAGED_FILE and inspects it. A rejected copy is deleted. */
@@ -62,10 +67,11 @@ export async function restoreStagedBackup(
   currentSettings: Settings,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const { database, files } = storage;
-  const previousUndoFiles = listUndoFiles(files);
-  const generation = Math.max(0, ...previousUndoFiles.map(getUndoGeneration)) + 1;
-  const undoFile: StoredFile = { directory: 'documents', name: `before-restore-${generation}.db` };
+  const { database, files, clock } = storage;
+  const earlierBackups = listUndoBackups(files);
+  // The name must sort last even when the clock has been set back.
+  const createdAt = Math.max(clock.getTimestamp(), (earlierBackups[0]?.createdAt ?? 0) + 1);
+  const undoFile: StoredFile = { directory: 'documents', name: `before-restore-${createdAt}.db` };
   await files.moveFile(await createBackup(storage, currentSettings), undoFile);
 
   try {
@@ -74,5 +80,8 @@ export async function restoreStagedBackup(
     files.deleteFile(undoFile);
     throw error;
   }
-  for (const file of [...previousUndoFiles, STAGED_FILE]) deleteDatabaseFiles(files, file);
+  deleteDatabaseFiles(files, STAGED_FILE);
+  for (const backup of earlierBackups) {
+    if (createdAt - backup.createdAt > UNDO_RETENTION_MS) files.deleteFile(backup.file);
+  }
 }

@@ -6,7 +6,7 @@ import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { createBackup } from '@/services/settings/create-backup';
 import { deleteAllData } from '@/services/settings/delete-all-data';
 import {
-  findUndoSource,
+  listUndoBackups,
   restoreStagedBackup,
   stageBackup,
 } from '@/services/settings/restore-backup';
@@ -44,8 +44,8 @@ function setHeaderField(bytes, offset, value) {
   return bytes;
 }
 
-async function undoLastRestore(storage) {
-  await stageBackup(storage, findUndoSource(storage.files));
+async function undoRestore(storage, index) {
+  await stageBackup(storage, listUndoBackups(storage.files)[index]);
   await restoreStagedBackup(storage, DEFAULT_SETTINGS, ignoreProgress);
 }
 
@@ -107,14 +107,28 @@ test.each([
   expect(await stageBytes(await openTestStorage(), file)).toEqual({ ok: false, errorCode });
 });
 
-test('undoes the last of two restores', async () => {
+test.each([
+  [0, 'first'],
+  [1, 'original'],
+])('after two restores, undo backup %p holds the %s records', async (index, note) => {
   const storage = await openTestStorage();
+  await addTransactions(storage, [{ note: 'original' }]);
   await restoreBytes(storage, await createBackupBytes([{ note: 'first' }]));
   await restoreBytes(storage, await createBackupBytes([{ note: 'second' }]));
 
-  await undoLastRestore(storage);
+  await undoRestore(storage, index);
 
-  expect(await listAllTransactions(storage)).toMatchObject([{ note: 'first' }]);
+  expect(await listAllTransactions(storage)).toMatchObject([{ note }]);
+});
+
+test('a restore deletes undo backups older than 30 days', async () => {
+  const storage = await openTestStorage();
+  await restoreBytes(storage, await createBackupBytes([]));
+  storage.clock.setLocalTime('2027-02-08T09:00');
+
+  await restoreBytes(storage, await createBackupBytes([]));
+
+  expect(listUndoBackups(storage.files)).toHaveLength(1);
 });
 
 test('keeps the earlier undo backup when a restore fails', async () => {
@@ -124,7 +138,7 @@ test('keeps the earlier undo backup when a restore fails', async () => {
   storage.faults.failNextMatch(/INSERT INTO main.history/);
   await Promise.allSettled([restoreBytes(storage, await createBackupBytes([{ note: 'second' }]))]);
 
-  await undoLastRestore(storage);
+  await undoRestore(storage, 0);
 
   expect(await listAllTransactions(storage)).toMatchObject([{ note: 'original' }]);
 });
