@@ -73,6 +73,18 @@ test('a swipe deletes a history entry and leaves the other rows closed', async (
   await expect.poll(listLeftEdges).toEqual([16, 16, 16, 16]);
 });
 
+test('an entry opens after it was swiped away and brought back', async ({ app, page }) => {
+  await page.goto('/?scenario=demo');
+  await app.openTab('History');
+  await app.dragRowLeft(/^12 \+ 7/);
+  await page.mouse.up();
+  await app.findText('Undo').click();
+
+  await app.pressButton(/^12 \+ 7/);
+
+  await expect(app.findByRole('button', 'Expression 12 + 7 × 3')).toBeVisible();
+});
+
 test('a finance entry reopens with the hub behind it', async ({ app, page }) => {
   await page.goto('/?scenario=demo');
   await app.openTab('History');

@@ -85,6 +85,9 @@ export function EmiScreen() {
             />
           </ResultCard>
           <ScheduleCard rows={outcome.result.schedule} />
+          <Footnote>
+            Each figure is rounded, so a row can differ from the EMI in its last digit.
+          </Footnote>
         </>
       )}
     </FinanceScreen>

@@ -43,7 +43,7 @@ export function IncomeTaxScreen() {
       <Section title="Deductions (optional)">
         <AmountField
           label="Employer’s NPS"
-          hint="Allowed in both regimes"
+          hint="Both regimes. Only what your employer pays in"
           format={format}
           error={errors.employerNpsDeduction}
           {...bindField('employerNpsDeduction')}

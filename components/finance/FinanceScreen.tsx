@@ -12,6 +12,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconBadge } from '@/components/ui/IconBadge';
+import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Screen } from '@/components/ui/Screen';
 import { RADII, SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
@@ -73,6 +74,7 @@ export function FinanceScreen({ form, fields, placeholder, children }: FinanceSc
           </AppText>
         </View>
       )}
+      <LeaveGuard isEdited={form.isEdited && form.outcome === null} />
     </Screen>
   );
 }

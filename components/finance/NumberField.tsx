@@ -4,7 +4,7 @@ import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 
 export type NumberFieldProps = Pick<
   TextFieldProps,
-  'label' | 'aria-label' | 'error' | 'hint' | 'prefix' | 'suffix' | 'trailing' | 'onBlur'
+  'label' | 'aria-label' | 'error' | 'hint' | 'prefix' | 'suffix' | 'trailing'
 > & { value: string; onChange: (text: string) => void };
 
 /** A field with the number keyboard. It is not marked invalid while it is empty and untouched. */

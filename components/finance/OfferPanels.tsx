@@ -1,5 +1,6 @@
 import { ComparisonPanels } from '@/components/finance/ComparisonPanels';
 import { Banner } from '@/components/ui/Banner';
+import { subtractRounded } from '@/domain/finance/amount-math';
 import { listOfferLines, type Offer } from '@/domain/finance/forms/loan-comparison-form';
 import type { LoanComparison } from '@/domain/finance/loan-comparison';
 import { formatMoney } from '@/domain/money';
@@ -9,13 +10,16 @@ import { useNumberFormat } from '@/hooks/useNumberFormat';
 type OfferPanelsProps = { comparison: LoanComparison<Offer> };
 
 export function OfferPanels({ comparison }: OfferPanelsProps) {
-  const { offers, cheapestIndexes, lowestAprIndexes, hasUnequalPrincipals } = comparison;
+  const { offers, lowestCost, cheapestIndexes, lowestAprIndexes, hasUnequalPrincipals } =
+    comparison;
   const format = useNumberFormat();
   const isLowestAprElsewhere = !lowestAprIndexes.some((index) => cheapestIndexes.includes(index));
+  const formatExtraCost = (cost: number) =>
+    `${formatMoney(subtractRounded(cost, [lowestCost], format.decimals), format)} more`;
   const panels = offers.map((offer, index) => ({
     title: offer.label,
     verdict: joinDetails([
-      cheapestIndexes.includes(index) ? 'Cheapest' : `${formatMoney(offer.extraCost, format)} more`,
+      cheapestIndexes.includes(index) ? 'Cheapest' : formatExtraCost(offer.borrowingCost),
       isLowestAprElsewhere && lowestAprIndexes.includes(index) ? 'Lowest APR' : null,
     ]),
     isHighlighted: cheapestIndexes.includes(index),

@@ -1,17 +1,26 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 
-type LeaveGuardProps = { isEdited: boolean; isFinished: boolean };
+type LeaveGuardProps = { isEdited: boolean; isFinished?: boolean };
 
 /** Asks before an edited form is left, and leaves the form once it is finished. */
 export function LeaveGuard({ isEdited, isFinished }: LeaveGuardProps) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(isEdited && !isFinished, ({ data }) => setBlockedAction(data.action));
+  // A form that is out of sight does not block a change made from another screen.
+  usePreventRemove(isEdited && !isFinished && isFocused, ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
   useEffect(() => {
     if (isFinished) navigation.goBack();

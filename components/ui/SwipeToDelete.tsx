@@ -21,6 +21,8 @@ export function SwipeToDelete({ itemId, onDelete, renderRow }: SwipeToDeleteProp
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [swipedItemId, setSwipedItemId] = useState<string | null>(null);
+  // reset() fires no close event, and the deleted item can come back through Undo.
+  if (swipedItemId !== null && swipedItemId !== itemId) setSwipedItemId(null);
 
   useLayoutEffect(() => {
     swipeableRef.current?.reset();

@@ -12,17 +12,11 @@ export type TextFieldProps = FieldProps &
     suffix?: string;
     /** A control at the end of the field. */
     trailing?: ReactNode;
-    onBlur?: () => void;
   };
 
 export function TextField(props: TextFieldProps) {
-  const { label, error, hint, backdrop, prefix, suffix, trailing, onBlur, ...inputProps } = props;
+  const { label, error, hint, backdrop, prefix, suffix, trailing, ...inputProps } = props;
   const [isFocused, setIsFocused] = useState(false);
-
-  function handleBlur() {
-    setIsFocused(false);
-    onBlur?.();
-  }
 
   return (
     <FieldFrame label={label} error={error} hint={hint} backdrop={backdrop} isFocused={isFocused}>
@@ -36,7 +30,7 @@ export function TextField(props: TextFieldProps) {
         accessibilityHint={error ?? hint}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
-        onBlur={handleBlur}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, prefix !== undefined && styles.inputAfterPrefix]}
       />
       {suffix !== undefined && (

@@ -1,4 +1,4 @@
-import { roundHalfUp } from '@/domain/numbers/format-number';
+import { subtractRounded } from '@/domain/finance/amount-math';
 
 export const GST_RATES_PCT = [0, 5, 12, 18, 28, 40];
 export const GST_MODES = ['add', 'remove'] as const;
@@ -29,24 +29,16 @@ export function calculateGst({ amount, ratePct, gstMode, supplyType }: GstInput)
   return { netAmount, gstAmount, cgst, sgst: cgst, igst, grossAmount };
 }
 
-/** Rounds each line as an invoice does, so that net + taxes + `roundOff` is exactly the gross. */
-export function roundGstLines(
+/** As on an invoice, the displayed net, taxes and `roundOff` add up to the displayed gross. */
+export function balanceGstLines(
   result: GstResult,
   decimals: number,
 ): GstResult & { roundOff: number } {
-  const netAmount = roundHalfUp(result.netAmount, decimals);
-  const cgst = roundHalfUp(result.cgst, decimals);
-  const igst = roundHalfUp(result.igst, decimals);
-  const grossAmount = roundHalfUp(result.grossAmount, decimals);
-  const gstAmount = cgst.times(2).plus(igst);
-
+  const { netAmount, cgst, sgst, igst, grossAmount } = result;
+  const roundOff = subtractRounded(grossAmount, [netAmount, cgst, sgst, igst], decimals);
   return {
-    netAmount: netAmount.toNumber(),
-    gstAmount: gstAmount.toNumber(),
-    cgst: cgst.toNumber(),
-    sgst: cgst.toNumber(),
-    igst: igst.toNumber(),
-    grossAmount: grossAmount.toNumber(),
-    roundOff: grossAmount.minus(netAmount).minus(gstAmount).toNumber(),
+    ...result,
+    roundOff,
+    gstAmount: subtractRounded(grossAmount, [netAmount, roundOff], decimals),
   };
 }

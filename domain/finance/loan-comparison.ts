@@ -1,16 +1,15 @@
-import { subtractAmounts } from '@/domain/finance/amount-math';
 import { calculateEmi, type EmiResult, type Loan } from '@/domain/finance/emi';
 import { roundHalfUp } from '@/domain/numbers/format-number';
 
 export type OfferResult = EmiResult & {
   /** The interest plus the processing fee. */
   borrowingCost: number;
-  /** The borrowing cost above that of the cheapest offer. */
-  extraCost: number;
 };
 
 export type LoanComparison<Offer> = {
   offers: (Offer & OfferResult)[];
+  /** The borrowing cost of the cheapest offer. */
+  lowestCost: number;
   cheapestIndexes: number[];
   lowestAprIndexes: number[];
   hasUnequalPrincipals: boolean;
@@ -35,13 +34,10 @@ export function compareLoans<Offer extends Loan>({
     return { ...offer, ...result, borrowingCost: result.totalInterest + offer.processingFee };
   });
   const borrowingCosts = results.map(({ borrowingCost }) => borrowingCost);
-  const lowestCost = Math.min(...borrowingCosts);
 
   return {
-    offers: results.map((result) => ({
-      ...result,
-      extraCost: subtractAmounts(result.borrowingCost, lowestCost),
-    })),
+    offers: results,
+    lowestCost: Math.min(...borrowingCosts),
     cheapestIndexes: findMinimumIndexes(borrowingCosts),
     lowestAprIndexes: findMinimumIndexes(results.map(({ aprPct }) => aprPct)),
     hasUnequalPrincipals: new Set(offers.map(({ principal }) => principal)).size > 1,

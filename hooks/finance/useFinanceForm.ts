@@ -16,6 +16,7 @@ import type { FinanceStackParams } from '@/types/navigation';
 export type FinanceFormControls = {
   tool: FinanceTool;
   format: NumberFormat;
+  isEdited: boolean;
   canCalculate: boolean;
   /** null until Calculate is pressed, and again once an input changes. */
   outcome: { report: FinanceReport } | null;
@@ -102,6 +103,7 @@ export function useFinanceForm<Values extends object, Input, Result, Errors>(
     format,
     values,
     errors,
+    isEdited: Object.keys(edits).length > 0,
     canCalculate: input !== null,
     outcome: input !== null && inputJson === calculatedInputJson ? createOutcome(input) : null,
     saveStatus: SAVE_STATUSES[saving.status],

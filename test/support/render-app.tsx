@@ -2,8 +2,8 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions, View } from 'react-native';
 
 import { App } from '@/app/App';
-import { createRepositories } from '@/database/repositories';
 import { prepareDatabase } from '@/database/prepare-database';
+import { createRepositories } from '@/database/repositories';
 import { createMemoryStorage } from '@/dev/memory-storage';
 import { serializeSettings } from '@/domain/settings/settings';
 import { DATABASE_FILE } from '@/services/app-database';

@@ -1,4 +1,5 @@
 import { combineFields, type FieldErrors } from '@/domain/field-result';
+import { subtractRounded } from '@/domain/finance/amount-math';
 import type { LoanTerms } from '@/domain/finance/emi';
 import { formatCompounding, isPeriodsPerYear } from '@/domain/finance/forms/fields';
 import type { FinanceForm } from '@/domain/finance/forms/finance-form';
@@ -16,7 +17,7 @@ import {
   type DepositResult,
 } from '@/domain/finance/interest';
 import { prefixLines, type FinanceReport, type ReportLine } from '@/domain/finance/report';
-import { roundHalfUp, type NumberFormat } from '@/domain/numbers/format-number';
+import type { NumberFormat } from '@/domain/numbers/format-number';
 import { hasShape } from '@/domain/type-guards';
 
 /** The `principal` of the recurring side is its monthly deposit. */
@@ -95,13 +96,11 @@ function describeDeposit(deposit: MaturedDeposit) {
 }
 
 function describeComparison(fixed: MaturedDeposit, recurring: MaturedDeposit, decimals: number) {
-  const difference = roundHalfUp(fixed.maturityValue, decimals).minus(
-    roundHalfUp(recurring.maturityValue, decimals),
-  );
-  const higherKind = difference.isNegative() ? 'RD' : 'FD';
-  const label = difference.isZero() ? 'Difference at maturity' : `${higherKind} matures higher by`;
+  const difference = subtractRounded(fixed.maturityValue, [recurring.maturityValue], decimals);
+  const higherKind = difference < 0 ? 'RD' : 'FD';
+  const label = difference === 0 ? 'Difference at maturity' : `${higherKind} matures higher by`;
   return {
-    headline: { label, value: difference.abs().toNumber() },
+    headline: { label, value: Math.abs(difference) },
     title: ['FD and RD compared'],
     summary: ['FD ', fixed.maturityValue, ' · RD ', recurring.maturityValue],
   };

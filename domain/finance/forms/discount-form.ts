@@ -1,5 +1,5 @@
 import { combineFields } from '@/domain/field-result';
-import { subtractAmounts } from '@/domain/finance/amount-math';
+import { subtractRounded } from '@/domain/finance/amount-math';
 import {
   calculateDiscount,
   type DiscountInput,
@@ -8,7 +8,7 @@ import {
 import { parseRequiredAmount } from '@/domain/finance/forms/fields';
 import type { FinanceForm } from '@/domain/finance/forms/finance-form';
 import type { FinanceReport } from '@/domain/finance/report';
-import { formatPercent, roundHalfUp, type NumberFormat } from '@/domain/numbers/format-number';
+import { formatPercent, type NumberFormat } from '@/domain/numbers/format-number';
 import { parsePercent } from '@/domain/numbers/parse-number';
 import { hasShape, isString } from '@/domain/type-guards';
 
@@ -25,10 +25,7 @@ function buildReport(
   const discountsPct = secondDiscountPct > 0 ? [discountPct, secondDiscountPct] : [discountPct];
   const discountText = discountsPct.map((valuePct) => formatPercent(valuePct)).join(' then ');
   // At half a paisa both figures would round up, and add to more than the original price.
-  const displayedSavings = subtractAmounts(
-    originalPrice,
-    roundHalfUp(result.finalPrice, decimals).toNumber(),
-  );
+  const displayedSavings = subtractRounded(originalPrice, [result.finalPrice], decimals);
 
   return {
     inputs: [
@@ -37,7 +34,7 @@ function buildReport(
     ],
     headline: { label: 'Final price', value: result.finalPrice },
     details: [
-      { label: 'You save', value: Math.max(0, displayedSavings) },
+      { label: 'You save', value: displayedSavings },
       { label: 'Total discount', value: formatPercent(result.effectiveDiscountPct) },
     ],
     title: ['Discounted to ', result.finalPrice],

@@ -1,5 +1,9 @@
 import { acceptField, combineFields, type FieldResult } from '@/domain/field-result';
-import { buildAmortizationSchedule, type ScheduleRow } from '@/domain/finance/amortization';
+import {
+  buildAmortizationSchedule,
+  calculateBalance,
+  type ScheduleRow,
+} from '@/domain/finance/amortization';
 import { calculateEmi, RATE_TYPES, type Loan, type RateType } from '@/domain/finance/emi';
 import { formatMonths, parseMonths, parseOptionalAmount } from '@/domain/finance/forms/fields';
 import type { FinanceForm } from '@/domain/finance/forms/finance-form';
@@ -113,12 +117,17 @@ function buildReport(input: EmiInput, { emi, aprPct, totalInterest, prepayment }
     report.summary.push(' · flat rate');
   }
   if (prepayment) {
+    // A prepayment above the balance only closes the loan.
+    const paidAmount = Math.min(
+      input.prepaymentAmount,
+      calculateBalance(input, input.prepaymentMonth),
+    );
     report.inputs.push({
       label: `Prepayment after month ${input.prepaymentMonth}`,
-      value: input.prepaymentAmount,
+      value: paidAmount,
     });
     report.details.push(...listSavingsLines(prepayment, input.strategy));
-    report.summary.push(' · ', input.prepaymentAmount, ' prepaid');
+    report.summary.push(' · ', paidAmount, ' prepaid');
   }
   return report;
 }

@@ -2,7 +2,13 @@ import { Decimal } from 'decimal.js';
 
 import { MONTHS_PER_YEAR } from '@/domain/dates/date-range';
 import { acceptField, rejectField, type FieldResult } from '@/domain/field-result';
-import { convertToMajorUnits, parseAmount, type MinorUnits } from '@/domain/money';
+import {
+  convertToMajorUnits,
+  formatPlainAmount,
+  parseAmount,
+  type MinorUnits,
+} from '@/domain/money';
+import { formatNumberInWords } from '@/domain/numbers/format-magnitude';
 import type { NumberFormat } from '@/domain/numbers/format-number';
 import { convertDigitsToNumber, parseDecimalDigits } from '@/domain/numbers/parse-number';
 import { hasShape, isOneOf, isString } from '@/domain/type-guards';
@@ -38,6 +44,14 @@ export function parseRequiredAmount(text: string, format: NumberFormat): FieldRe
 /** Returns major units. Empty text is 0. */
 export function parseOptionalAmount(text: string, format: NumberFormat): FieldResult<number> {
   return convertAmountField(parseAmount(text, { format, isOptional: true }));
+}
+
+/** Says how `text` is read: a large amount in words, and one with a decimal comma in full. */
+export function formatAmountEcho(text: string, format: NumberFormat): string | null {
+  const amount = parseAmount(text);
+  if (!amount.ok) return null;
+  if (/,\d\d?$/.test(text)) return `= ${formatPlainAmount(amount.value)}`;
+  return formatNumberInWords(convertToMajorUnits(amount.value), format);
 }
 
 type MonthLimits = { minMonths: number; maxMonths: number; rangeMessage: string };

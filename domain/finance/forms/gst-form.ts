@@ -4,7 +4,7 @@ import type { FinanceForm } from '@/domain/finance/forms/finance-form';
 import {
   calculateGst,
   GST_MODES,
-  roundGstLines,
+  balanceGstLines,
   SUPPLY_TYPES,
   type GstInput,
   type GstResult,
@@ -21,7 +21,7 @@ function buildReport(
   result: GstResult,
   { decimals }: NumberFormat,
 ): FinanceReport {
-  const lines = roundGstLines(result, decimals);
+  const lines = balanceGstLines(result, decimals);
   const isAdding = input.gstMode === 'add';
   const rateText = formatPercent(input.ratePct);
   const halfRateText = formatPercent(input.ratePct / 2);

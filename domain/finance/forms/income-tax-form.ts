@@ -1,4 +1,5 @@
 import { acceptField, combineFields, rejectField } from '@/domain/field-result';
+import { subtractRounded } from '@/domain/finance/amount-math';
 import { parseOptionalAmount } from '@/domain/finance/forms/fields';
 import type { FinanceForm } from '@/domain/finance/forms/finance-form';
 import {
@@ -16,7 +17,7 @@ import {
   type RegimeId,
 } from '@/domain/finance/tax-regime';
 import { formatCompactNumber } from '@/domain/numbers/format-magnitude';
-import { formatPercent, roundHalfUp, type NumberFormat } from '@/domain/numbers/format-number';
+import { formatPercent, type NumberFormat } from '@/domain/numbers/format-number';
 import { hasShape, isOneOf, isString } from '@/domain/type-guards';
 
 type AmountField = 'salaryIncome' | 'otherIncome' | 'oldRegimeDeductions' | 'employerNpsDeduction';
@@ -32,15 +33,19 @@ export const AGE_GROUP_LABELS: Record<AgeGroup, string> = {
 
 function parseValues(values: IncomeTaxValues, format: NumberFormat) {
   const hasIncome = (values.salaryIncome + values.otherIncome).trim() !== '';
+  const salary = parseOptionalAmount(values.salaryIncome, format);
+  const nps = parseOptionalAmount(values.employerNpsDeduction, format);
+  const isNpsTooHigh = salary.ok && nps.ok && nps.value > salary.value;
+
   return combineFields<IncomeTaxInput>({
     regime: acceptField(values.regime),
     ageGroup: acceptField(values.ageGroup),
-    salaryIncome: hasIncome
-      ? parseOptionalAmount(values.salaryIncome, format)
-      : rejectField('Enter at least one income'),
+    salaryIncome: hasIncome ? salary : rejectField('Enter at least one income'),
     otherIncome: parseOptionalAmount(values.otherIncome, format),
     oldRegimeDeductions: parseOptionalAmount(values.oldRegimeDeductions, format),
-    employerNpsDeduction: parseOptionalAmount(values.employerNpsDeduction, format),
+    employerNpsDeduction: isNpsTooHigh
+      ? rejectField('Enter at most your salary. Your own NPS goes under Other deductions')
+      : nps,
   });
 }
 
@@ -63,7 +68,8 @@ function buildReport(
   format: NumberFormat,
 ): FinanceReport {
   const regime = TAX_RULES.regimes[input.regime];
-  const roundOff = result.totalTax - result.taxBeforeCess - result.cess;
+  const { slabLines, rebate, rebateRelief, surcharge, cess, totalTax } = result;
+  const taxParts = [...slabLines.map(({ tax }) => tax), -rebate, -rebateRelief, surcharge, cess];
 
   return {
     inputs: omitZeroLines([
@@ -75,22 +81,22 @@ function buildReport(
       { label: 'Employer’s NPS', value: input.employerNpsDeduction },
       { label: 'Deductions (old regime only)', value: input.oldRegimeDeductions },
     ]),
-    headline: { label: 'Estimated tax', value: result.totalTax },
+    headline: { label: 'Estimated tax', value: totalTax },
     details: [
       ...omitZeroLines([{ label: 'Standard deduction', value: result.standardDeduction }]),
       { label: 'Taxable income', value: result.taxableIncome },
-      ...result.slabLines.map((slabLine) => createSlabLine(slabLine, format)),
+      ...slabLines.map((slabLine) => createSlabLine(slabLine, format)),
       ...omitZeroLines([
-        { label: 'Rebate', value: -result.rebate },
-        { label: 'Marginal relief', value: -result.rebateRelief },
-        { label: 'Surcharge', value: result.surcharge },
+        { label: 'Rebate', value: -rebate },
+        { label: 'Marginal relief', value: -rebateRelief },
+        { label: 'Surcharge', value: surcharge },
       ]),
-      { label: `Cess ${formatPercent(regime.cessPct)}`, value: result.cess },
+      { label: `Cess ${formatPercent(regime.cessPct)}`, value: cess },
       ...omitZeroLines([
-        { label: 'Round off', value: roundHalfUp(roundOff, format.decimals).toNumber() },
+        { label: 'Round off', value: subtractRounded(totalTax, taxParts, format.decimals) },
       ]),
     ],
-    title: ['Income tax ', result.totalTax],
+    title: ['Income tax ', totalTax],
     summary: [input.salaryIncome + input.otherIncome, ` · ${regime.label} · ${TAX_RULES.taxYear}`],
   };
 }

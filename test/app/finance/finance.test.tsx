@@ -64,23 +64,32 @@ test('names the limit and disables Calculate for an invalid field', async () => 
   expect(screen.getByRole('button', { name: 'Calculate' })).toBeDisabled();
 });
 
-test('echoes a large amount in words', async () => {
+test.each([
+  ['1250000', '12.5 lakh'],
+  ['50,00', '= 50.00'],
+])('echoes the amount %s as %s', async (text, expected) => {
   const { user } = await openTool('EMI');
 
-  await fillFields(user, { Principal: '1250000' });
+  await fillFields(user, { Principal: text });
 
-  expect(screen.getByText('12.5 lakh')).toBeOnTheScreen();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
-test.each([
-  ['while it has focus', true, '1250000'],
-  ['after it loses focus', false, '12,50,000'],
-])('shows an amount %s', async (_description, skipBlur, expected) => {
+test('leaves an amount as it was typed', async () => {
   const { user } = await openTool('EMI');
 
-  await user.type(screen.getByLabelText('Principal'), '1250000', { skipBlur });
+  await fillFields(user, { Principal: '50000' });
 
-  expect(screen.getByLabelText('Principal')).toHaveDisplayValue(expected);
+  expect(screen.getByLabelText('Principal')).toHaveDisplayValue('50000');
+});
+
+test('asks before leaving inputs that were never calculated', async () => {
+  const { user } = await openTool('EMI');
+  await fillFields(user, { Principal: '50000' });
+
+  await pressButton(user, 'Back');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
 
 test('hides the result once an input changes', async () => {
@@ -195,7 +204,7 @@ test('copies the first offer’s amount to another in one tap', async () => {
 
   await pressButton(user, 'Same amount and tenure');
 
-  expect(screen.getByLabelText('Principal, Offer 2')).toHaveDisplayValue('5,00,000');
+  expect(screen.getByLabelText('Principal, Offer 2')).toHaveDisplayValue('500000');
 });
 
 test('enables Calculate with an explicit false, which Android needs', async () => {

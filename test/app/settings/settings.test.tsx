@@ -158,6 +158,16 @@ describe('Delete all data', () => {
     expect(screen.getByLabelText('Sales $0.00')).toBeOnTheScreen();
   });
 
+  test('closes an open finance form', async () => {
+    const { user } = await renderApp();
+    await openFinanceTool(user, 'Income Tax');
+    await fillFields(user, { 'Salary or pension': '900000' });
+
+    await deleteAllData(user);
+
+    expect(screen.getByRole('button', { name: 'Income Tax' })).toBeOnTheScreen();
+  });
+
   test('clears the calculator and its lines', async () => {
     const { user } = await renderApp();
     await pressKeys(user, '40+2=');

@@ -16,11 +16,11 @@ function parseForm(form, changes) {
 }
 
 /** Returns the displayed text of each result line by its label. */
-function displayResult(form, changes) {
+function displayResult(form, changes, format = RUPEES) {
   const { input } = parseForm(form, changes);
-  const { headline, details } = form.buildReport(input, form.calculateResult(input), RUPEES);
+  const { headline, details } = form.buildReport(input, form.calculateResult(input), format);
   return Object.fromEntries(
-    [headline, ...details].map(({ label, value }) => [label, formatReportValue(value, RUPEES)]),
+    [headline, ...details].map(({ label, value }) => [label, formatReportValue(value, format)]),
   );
 }
 
@@ -214,4 +214,40 @@ test('rejects a fee that is not below the principal', () => {
   });
 
   expect(errors).toEqual([{ processingFee: 'Enter a fee below the principal' }]);
+});
+
+test('rejects employer’s NPS without a salary', () => {
+  const { errors } = parseForm(INCOME_TAX_FORM, {
+    otherIncome: '1500000',
+    employerNpsDeduction: '300000',
+  });
+
+  expect(errors.employerNpsDeduction).toMatch(/^Enter at most your salary/);
+});
+
+test('makes the tax lines add up with no decimals', () => {
+  const result = displayResult(
+    INCOME_TAX_FORM,
+    { otherIncome: '12,79,110' },
+    { ...RUPEES, decimals: 0 },
+  );
+
+  expect(result).toMatchObject({
+    '12L to 16L at 15%': '₹11,867',
+    'Cess 4%': '₹2,875',
+    'Round off': '−₹2',
+    'Estimated tax': '₹74,740',
+  });
+});
+
+test('reports a prepayment above the balance as the balance', () => {
+  const { input } = parseForm(EMI_FORM, {
+    ...createTerms('1200', '0', '12'),
+    prepaymentAmount: '5000',
+    prepaymentMonth: '6',
+  });
+
+  const { inputs } = EMI_FORM.buildReport(input, EMI_FORM.calculateResult(input), RUPEES);
+
+  expect(inputs).toContainEqual({ label: 'Prepayment after month 6', value: 600 });
 });

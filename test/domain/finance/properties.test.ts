@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { buildAmortizationSchedule, sumScheduleColumn } from '@/domain/finance/amortization';
 import { calculateDiscount } from '@/domain/finance/discount';
 import { calculateEmi } from '@/domain/finance/emi';
-import { calculateGst, roundGstLines } from '@/domain/finance/gst';
+import { calculateGst, balanceGstLines } from '@/domain/finance/gst';
 import { calculateIncomeTax } from '@/domain/finance/income-tax';
 import {
   calculateCompoundInterest,
@@ -145,7 +145,7 @@ test('every full instalment after a prepayment equals the new EMI', () => {
 
 test('the displayed GST lines add up to the gross at every decimals setting', () => {
   checkProperty(fc.tuple(gstInput, fc.nat(4)), ([input, decimals]) => {
-    const { netAmount, cgst, sgst, igst, roundOff, grossAmount } = roundGstLines(
+    const { netAmount, cgst, sgst, igst, roundOff, grossAmount } = balanceGstLines(
       calculateGst(input),
       decimals,
     );
