@@ -45,7 +45,8 @@ export function DateField({ date, onChange, ...fieldProps }: DateFieldProps) {
       {picker.isOpen && (
         <DatePicker
           {...theme}
-          date={date}
+          // A summary period can end after today.
+          date={date > currentDate ? currentDate : date}
           maximumDate={currentDate}
           onSelect={selectDate}
           onDismiss={picker.onClose}
