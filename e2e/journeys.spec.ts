@@ -106,3 +106,21 @@ test('a toast does not block the key beneath it', async ({ app, page }) => {
 
   await expect(app.findByRole('button', 'Expression 50')).toBeVisible();
 });
+
+test('the profit line runs from the centre of the first period to that of the last', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/?scenario=demo');
+  await app.openTab('Business');
+  await app.openTab('Summaries');
+
+  const plot = await app.findByRole('radiogroup', 'Sales and costs by period').boundingBox();
+  const line = await page
+    .locator('svg path[d^="M"]')
+    .evaluate((path) => path.getBoundingClientRect());
+
+  const halfPeriodWidth = plot.width / 14 / 2;
+  expect(line.left).toBeCloseTo(plot.x + halfPeriodWidth, 0);
+  expect(line.right).toBeCloseTo(plot.x + plot.width - halfPeriodWidth, 0);
+});

@@ -42,6 +42,8 @@ export function getBareChartProps(scale: AxisScale, plotWidth: number) {
     yAxisLabelWidth: 0,
     yAxisThickness: 0,
     xAxisThickness: 0,
+    // The library applies initialSpacing twice, so ChartMarks takes the inset instead.
+    initialSpacing: 0,
     endSpacing: 0,
     disableScroll: true,
   };

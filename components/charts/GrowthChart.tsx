@@ -36,7 +36,7 @@ export const GrowthChart = memo(function GrowthChart(input: SipInput) {
     const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_RATIO);
 
     return (
-      <ChartMarks>
+      <ChartMarks inset={(slotWidth - barWidth) / 2}>
         <BarChart
           {...getBareChartProps(scale, plotWidth)}
           disablePress
@@ -48,7 +48,6 @@ export const GrowthChart = memo(function GrowthChart(input: SipInput) {
           }))}
           barWidth={barWidth}
           spacing={slotWidth - barWidth}
-          initialSpacing={(slotWidth - barWidth) / 2}
         />
       </ChartMarks>
     );

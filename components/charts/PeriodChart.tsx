@@ -42,10 +42,11 @@ function PeriodMarks({ periods, showsProfit, scale, plotWidth }: PeriodMarksProp
   const slotWidth = plotWidth / periods.length;
   const barWidth = slotWidth * BAR_WIDTH_RATIO;
   const groupGap = slotWidth - 2 * barWidth - BAR_GAP;
+  const groupCenter = barWidth + BAR_GAP / 2;
   const lineColor = colors[PERIOD_CHART_SERIES.profit.color];
 
   return (
-    <ChartMarks>
+    <ChartMarks inset={groupGap / 2}>
       <BarChart
         {...getBareChartProps(scale, plotWidth)}
         disablePress
@@ -54,7 +55,7 @@ function PeriodMarks({ periods, showsProfit, scale, plotWidth }: PeriodMarksProp
           { value: costs, frontColor: colors[PERIOD_CHART_SERIES.costs.color], spacing: groupGap },
         ])}
         barWidth={barWidth}
-        initialSpacing={groupGap / 2}
+
         barBorderTopLeftRadius={3}
         barBorderTopRightRadius={3}
         showLine={showsProfit}
@@ -64,7 +65,7 @@ function PeriodMarks({ periods, showsProfit, scale, plotWidth }: PeriodMarksProp
           thickness: 2,
           // The library adds one bar width to `spacing`, and half of one to `initialSpacing`.
           spacing: slotWidth - barWidth,
-          initialSpacing: (slotWidth - barWidth) / 2,
+          initialSpacing: groupCenter - barWidth / 2,
           // The library's points cannot be hollow or differ in colour, so they are drawn below.
           hideDataPoints: true,
         }}
@@ -75,7 +76,7 @@ function PeriodMarks({ periods, showsProfit, scale, plotWidth }: PeriodMarksProp
             key={index}
             style={[
               styles.point,
-              { left: (index + 0.5) * slotWidth, top: getValueOffset(profit, scale) },
+              { left: index * slotWidth + groupCenter, top: getValueOffset(profit, scale) },
               {
                 backgroundColor: colors.surface,
                 borderColor: profit < 0 ? colors.error : lineColor,
