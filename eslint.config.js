@@ -42,6 +42,7 @@ module.exports = defineConfig([
           'newlines-between': 'always',
         },
       ],
+      curly: ['error', 'multi-line'],
       'max-params': ['error', 3],
       'no-nested-ternary': 'error',
     },

@@ -33,7 +33,9 @@ async function findBackupError(
   return header.version > SCHEMA_VERSION ? 'newerVersion' : null;
 }
 
-/** Checks a copy of a backup and migrates it to the current schema. `byteCount` is its file size. */
+/**
+ * Checks a copy of a backup and migrates it to the current schema. `byteCount` is its file size.
+ */
 export async function inspectBackup(
   backup: Database,
   byteCount: number,

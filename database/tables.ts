@@ -5,8 +5,9 @@ import type { RecordCounts } from '@/domain/settings/backup';
 export const DATA_TABLES = ['categories', 'transactions', 'history'] as const;
 
 export async function deleteAllRows(executor: SqlExecutor): Promise<void> {
-  for (const table of [...DATA_TABLES].reverse())
+  for (const table of [...DATA_TABLES].reverse()) {
     await executor.runScript(`DELETE FROM main.${table}`);
+  }
 }
 
 export function countRecords(executor: SqlExecutor, schema = 'main'): Promise<RecordCounts> {

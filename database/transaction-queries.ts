@@ -91,7 +91,10 @@ async function countTransactions(
 
 type PageVisitor = { onPage: (page: Transaction[]) => void; onProgress: ProgressListener };
 
-/** Visits the matching transactions oldest first, one page in memory at a time. Returns their count. */
+/**
+ * Visits the matching transactions oldest first, one page in memory at a time. Returns their
+ * count.
+ */
 export async function scanTransactions(
   executor: SqlExecutor,
   filter: TransactionFilter,

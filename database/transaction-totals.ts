@@ -54,7 +54,9 @@ export async function selectLedgerRows(
   return transactions.map((row) => ({ ...row, dayProfit: profits.get(row.date) }));
 }
 
-/** Sums by day first, in the order of the covering index, so that only the daily sums are sorted. */
+/**
+ * Sums by day first, in the order of the covering index, so that only the daily sums are sorted.
+ */
 export function selectPeriodSums(
   executor: SqlExecutor,
   unit: PeriodUnit,

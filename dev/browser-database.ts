@@ -58,8 +58,9 @@ export function connectToFiles(sqlite: SQLiteDatabase, contents: FileContents): 
   return {
     ...wrapConnection(sqlite),
     async execAsync(sql) {
-      if (sql.startsWith('DETACH'))
+      if (sql.startsWith('DETACH')) {
         contents.set(attachedPath, await serializeDatabase(sqlite, ATTACHED_SCHEMA));
+      }
       await sqlite.execAsync(sql);
     },
     async runAsync(sql, parameters) {

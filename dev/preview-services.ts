@@ -14,7 +14,10 @@ import { interceptSql } from '@/dev/intercept-sql';
 import { createMemoryStorage } from '@/dev/memory-storage';
 import type { Scenario } from '@/dev/scenarios';
 
-/** Without a `scenario`, the database and the settings persist in the browser like a real install. */
+/**
+ * Without a `scenario`, the database and the settings persist in the browser like a real
+ * install.
+ */
 export function createPreviewServices(scenario: Scenario | null): AppServices {
   const identity = { clock: { getTimestamp: () => Date.now() }, generateId: randomUUID };
   const fileContents: FileContents = new Map();

@@ -54,7 +54,8 @@ export function buildSearchText(parts: (string | number | null)[]): string {
  * term. A term starts with a space, so it matches only at the start of a word.
  */
 export function parseSearchTerms(query: string): string[] {
-  // A query can end in the middle of a grouped number, so its commas are dropped whatever they group.
+  // A query can end in the middle of a grouped number, so its commas are dropped whatever they
+  // group.
   const words = normalizeText(query).split(/\s+/).filter(Boolean);
   return words.map(removeDigitCommas).map(delimitTokens);
 }

@@ -15,7 +15,10 @@ type TaskOptions<Input, Output> = {
   /** The queries that a successful write makes stale. */
   scopes?: QueryScope[];
   failureMessage?: string;
-  /** Accepts a call while another is running. By default it is ignored, as a double tap should be. */
+  /**
+   * Accepts a call while another is running. By default it is ignored, as a double tap should
+   * be.
+   */
   allowsOverlap?: boolean;
   onSuccess?: (output: Output, input: Input) => void;
 };
@@ -37,8 +40,9 @@ export function useTask<Output, Input = void>(options: TaskOptions<Input, Output
     mutationFn: (input: Input) => options.mutationFn(input, reportProgress),
     onError: () => showToast(options.failureMessage ?? SAVE_FAILURE_MESSAGE),
     onSuccess(output, input) {
-      for (const scope of options.scopes ?? [])
+      for (const scope of options.scopes ?? []) {
         void queryClient.invalidateQueries({ queryKey: [scope] });
+      }
       options.onSuccess?.(output, input);
     },
     onSettled() {

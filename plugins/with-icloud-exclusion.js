@@ -5,7 +5,9 @@ const EXCLUSION_SWIFT = `    var documentsUrl = FileManager.default.urls(for: .d
     resourceValues.isExcludedFromBackup = true
     try? documentsUrl.setResourceValues(resourceValues)`;
 
-/** Excludes the Documents directory, which holds the database, from iCloud backup at each launch. */
+/**
+ * Excludes the Documents directory, which holds the database, from iCloud backup at each launch.
+ */
 module.exports = function withIcloudExclusion(config) {
   return withAppDelegate(config, (modConfig) => {
     modConfig.modResults.contents = CodeGenerator.mergeContents({

@@ -13,7 +13,8 @@ import { useTaskLock } from '@/hooks/useTaskLock';
 
 export function BackupScreen() {
   const backupAge = useBackupAge();
-  // A share sheet does not report whether the file was sent, and a false date would silence the reminder.
+  // A share sheet does not report whether the file was sent, and a false date would silence the
+  // reminder.
   const shareQuestion = useDisclosure();
   const completion = useRecordBackupEvent('lastBackupAt', shareQuestion.onClose);
   const backup = useCreateBackup(({ outcome }) => {

@@ -32,10 +32,12 @@ export function ImportScreen() {
   }
 
   function renderFooter() {
-    if (check.isPending)
+    if (check.isPending) {
       return <TaskProgress label="Checking… Keep Ginti open" fraction={check.progress} />;
-    if (insertion.isPending)
+    }
+    if (insertion.isPending) {
       return <TaskProgress label="Importing… Keep Ginti open" fraction={insertion.progress} />;
+    }
     if (result?.kind !== 'valid' || result.plan.newRows.length === 0) {
       return (
         <Button icon="folder-open" label="Choose CSV file" onPress={() => check.mutate(null)} />

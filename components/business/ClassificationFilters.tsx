@@ -10,7 +10,9 @@ type ClassificationFiltersProps = {
   onChange: (filter: ClassificationFilter) => void;
 };
 
-/** The type and category chips. Changing the type clears the category, which belongs to one type. */
+/**
+ * The type and category chips. Changing the type clears the category, which belongs to one type.
+ */
 export function ClassificationFilters({ filter, onChange }: ClassificationFiltersProps) {
   const { data: categories = [] } = useCategories();
   const categoryOptions: Option<string | null>[] = categories

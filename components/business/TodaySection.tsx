@@ -34,8 +34,9 @@ export function TodaySection() {
     listQuery.refetch();
   }
 
-  if (!totalsQuery.isSuccess)
+  if (!totalsQuery.isSuccess) {
     return <QueryFallback query={{ status: totalsQuery.status, refetch: refetchQueries }} />;
+  }
   const totals = totalsQuery.data;
 
   const header = (

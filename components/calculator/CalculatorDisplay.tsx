@@ -8,7 +8,9 @@ import { Card } from '@/components/ui/Card';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
-/** The height at which all five lines fit on a phone. From MIN_TALL_HEIGHT they are full targets. */
+/**
+ * The height at which all five lines fit on a phone. From MIN_TALL_HEIGHT they are full targets.
+ */
 const DENSE_LINE_HEIGHT = 32;
 const MIN_TALL_HEIGHT = 380;
 

@@ -7,7 +7,10 @@ type ChartMarksProps = {
   children: ReactNode;
 };
 
-/** Aligns a gifted-charts chart with the frame's grid, and hides it from touches and screen readers. */
+/**
+ * Aligns a gifted-charts chart with the frame's grid, and hides it from touches and screen
+ * readers.
+ */
 export function ChartMarks({ inset, children }: ChartMarksProps) {
   return (
     <View aria-hidden style={[styles.marks, { left: inset }]}>

@@ -95,7 +95,9 @@ type PeriodChartProps = {
   onPressPeriod: (index: number) => void;
 };
 
-/** Grouped sales and cost bars with a profit line. Each period is a button that reads its values. */
+/**
+ * Grouped sales and cost bars with a profit line. Each period is a button that reads its values.
+ */
 export function PeriodChart({
   periods,
   showsProfit,

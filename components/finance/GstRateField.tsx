@@ -15,7 +15,8 @@ type GstRateFieldProps = Pick<NumberFieldProps, 'value' | 'error' | 'onChange'>;
 
 /** The standard rates as chips, and a field for any other. */
 export function GstRateField({ value, error, onChange }: GstRateFieldProps) {
-  // Typing a standard rate on the way to a custom one, such as the 5 of 5.5, must not hide the field.
+  // Typing a standard rate on the way to a custom one, such as the 5 of 5.5, must not hide the
+  // field.
   const [isTyped, setIsTyped] = useState(false);
   const isCustom = isTyped || PRESET_OPTIONS.every((option) => option.value !== value);
 

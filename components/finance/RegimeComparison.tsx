@@ -10,8 +10,9 @@ export function RegimeComparison({ estimate, format }: RegimeComparisonProps) {
   const differenceText = formatMoney(Math.abs(difference), format);
   const subject = `The ${estimate.otherRegime} regime costs`;
 
-  if (difference < 0)
+  if (difference < 0) {
     return <Banner icon="lightbulb" tone="tertiary">{`${subject} ${differenceText} less.`}</Banner>;
+  }
   return (
     <Banner icon="check-circle" tone="success">
       {difference === 0 ? `${subject} the same.` : `${subject} ${differenceText} more.`}

@@ -16,8 +16,9 @@ export function RestoreActions({
   flow: { inspection, replacement },
   children,
 }: RestoreActionsProps) {
-  if (replacement.isPending)
+  if (replacement.isPending) {
     return <TaskProgress label="Restoring…" fraction={replacement.progress} />;
+  }
   if (!inspection.data?.ok) return children;
 
   const { contents } = inspection.data;

@@ -38,7 +38,7 @@ type RestoreStepsProps = {
 export function RestoreSteps({ flow, phoneCounts, warning, children }: RestoreStepsProps) {
   const { data: inspection, isPending } = flow.inspection;
 
-  if (isPending)
+  if (isPending) {
     return (
       <EmptyState
         icon="fact-check"
@@ -46,6 +46,7 @@ export function RestoreSteps({ flow, phoneCounts, warning, children }: RestoreSt
         message="Nothing on this phone changes until you confirm."
       />
     );
+  }
   if (!inspection) return children;
   if (!inspection.ok) {
     const { title, advice } = ERROR_TEXTS[inspection.errorCode];

@@ -16,7 +16,10 @@ import { useTheme } from '@/context/ThemeContext';
 const FOCUSED_FIELD_CLEARANCE = 48;
 
 type ScreenProps = AppBarProps & {
-  /** `scroll` pads and scrolls the content. The others leave both to it; `wide` has no width limit. */
+  /**
+   * `scroll` pads and scrolls the content. The others leave both to it; `wide` has no width
+   * limit.
+   */
   variant?: 'scroll' | 'fixed' | 'wide';
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;

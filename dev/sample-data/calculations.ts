@@ -25,8 +25,9 @@ function createFinanceEntry<Values extends object, Input, Result, Errors>(
 ): HistoryEntryDraft {
   const values = { ...form.emptyValues, ...changes };
   const { input, errors } = form.parseValues(values, DEFAULT_SETTINGS);
-  if (input === null)
+  if (input === null) {
     throw new Error(`Invalid sample values for ${form.tool}: ${JSON.stringify(errors)}`);
+  }
   return buildFinanceEntry(
     form.tool,
     values,

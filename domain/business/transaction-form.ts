@@ -20,7 +20,10 @@ export type TransactionFormValues = Omit<TransactionDraft, 'amount' | 'date' | '
 
 export type DefaultCategoryIds = Record<TransactionType, string | null>;
 
-/** Returns the category last used for `type` or, before its first transaction, its first category. */
+/**
+ * Returns the category last used for `type` or, before its first transaction, its first
+ * category.
+ */
 export function selectDefaultCategoryId(
   type: TransactionType,
   categories: Category[],

@@ -23,7 +23,9 @@ export function calculateBalance(
   return principal * Math.max(0, 1 - repaidFraction);
 }
 
-/** Returns the balance after each instalment. A fractional tenure ends with a smaller instalment. */
+/**
+ * Returns the balance after each instalment. A fractional tenure ends with a smaller instalment.
+ */
 export function listBalances(terms: LoanTerms): number[] {
   return Array.from({ length: Math.ceil(terms.tenureMonths) }, (_, index) =>
     calculateBalance(terms, index + 1),

@@ -5,7 +5,9 @@ export function getMonthlyRate(annualRatePct: number): number {
   return annualRatePct / MONTHS_PER_YEAR / 100;
 }
 
-/** Returns (1 + rate)^periodCount − 1, without the cancellation that loses digits at small rates. */
+/**
+ * Returns (1 + rate)^periodCount − 1, without the cancellation that loses digits at small rates.
+ */
 export function calculateGrowth(rate: number, periodCount: number): number {
   return Math.expm1(periodCount * Math.log1p(rate));
 }

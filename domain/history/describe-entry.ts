@@ -12,7 +12,8 @@ export function describeEntry(
 ): HistoryDescription | null {
   if (entry.category === 'calc') return describeCalculationEntry(entry, format);
   if (entry.category === 'finance') return describeFinanceEntry(entry, format);
-  if (entry.tool === 'export' || entry.tool === 'import')
+  if (entry.tool === 'export' || entry.tool === 'import') {
     return describeTransferEntry(entry, format);
+  }
   return describeTransactionEntry(entry, format);
 }

@@ -19,7 +19,10 @@ export type BackupErrorCode = 'notDatabase' | 'damaged' | 'otherApp' | 'newerVer
 export type BackupInspection =
   { ok: true; contents: BackupContents } | { ok: false; errorCode: BackupErrorCode };
 
-/** How long a transaction goes without a backup before the reminder, and how long a dismissal lasts. */
+/**
+ * How long a transaction goes without a backup before the reminder, and how long a dismissal
+ * lasts.
+ */
 const REMINDER_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
 
 const FILE_NAME_PREFIX = 'ginti-backup_';

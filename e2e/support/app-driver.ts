@@ -32,8 +32,9 @@ export function createAppDriver(page: Page) {
     },
 
     async fillFields(textsByLabel: Record<string, string>) {
-      for (const [label, text] of Object.entries(textsByLabel))
+      for (const [label, text] of Object.entries(textsByLabel)) {
         await findByRole('textbox', label).fill(text);
+      }
     },
 
     async chooseFile(buttonName: string, content: string | Buffer) {

@@ -11,8 +11,9 @@ export function useExportCsv() {
 
   async function deliverFile(file: StoredFile) {
     try {
-      if ((await deliverCsvFile(storage.files, file)) === 'saved')
+      if ((await deliverCsvFile(storage.files, file)) === 'saved') {
         showToast(`Saved as ${file.name}`);
+      }
     } catch {
       showToast('Could not share the file, try again');
     }

@@ -57,8 +57,9 @@ export function useCalculatorCommands() {
 
   function applyGst(gstKey: GstKey) {
     const calculation = requireResult();
-    if (calculation)
+    if (calculation) {
       showOutcome(applyGstKey(calculation, gstKey, settingsStore.getState().defaultGstPct));
+    }
   }
 
   function addToLedger() {

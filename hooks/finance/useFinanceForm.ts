@@ -70,8 +70,9 @@ export function useFinanceForm<Values extends object, Input, Result, Errors>(
   }
 
   function saveResult() {
-    if (input !== null)
+    if (input !== null) {
       saving.mutate(buildFinanceEntry(form.tool, values, createOutcome(input).report));
+    }
   }
 
   function calculateResult() {

@@ -29,9 +29,9 @@ export function useReopenEntry() {
     if (transactionId === undefined) return showToast(UNREADABLE_MESSAGE);
 
     try {
-      if (await transactionRepo.findTransaction(transactionId))
+      if (await transactionRepo.findTransaction(transactionId)) {
         navigation.navigate('EditTransaction', { transactionId });
-      else showToast('This transaction has been deleted');
+      } else showToast('This transaction has been deleted');
     } catch {
       showToast('Could not load');
     }

@@ -17,7 +17,10 @@ export function useRestoreFlow(
     'Your records are restored, but the settings could not be saved',
   );
 
-  /** Without a `source` it opens the file picker. Its result is null when the picker is cancelled. */
+  /**
+   * Without a `source` it opens the file picker. Its result is null when the picker is
+   * cancelled.
+   */
   const inspection = useTask({
     async mutationFn(source: BackupSource | null) {
       const chosenSource = source ?? (await services.files.pickFile());

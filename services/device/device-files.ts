@@ -4,7 +4,9 @@ import * as Sharing from 'expo-sharing';
 import { hasShape, isOneOf } from '@/domain/type-guards';
 import type { FileService, StorageDirectory, StoredFile } from '@/services/file-service';
 
-/** pickDirectoryAsync rejects on cancellation: with the first code on Android, the second on iOS. */
+/**
+ * pickDirectoryAsync rejects on cancellation: with the first code on Android, the second on iOS.
+ */
 const isPickerCancellation = hasShape({
   code: isOneOf(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED']),
 });

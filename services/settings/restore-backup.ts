@@ -61,7 +61,9 @@ export async function stageBackup(
   return inspection;
 }
 
-/** Replaces every row with the staged backup's, after keeping the current data as an undo backup. */
+/**
+ * Replaces every row with the staged backup's, after keeping the current data as an undo backup.
+ */
 export async function restoreStagedBackup(
   storage: AppStorage,
   currentSettings: Settings,

@@ -41,7 +41,9 @@ async function openLedger() {
   return { ...storage, transaction };
 }
 
-/** Runs `write` once for each of its statements, failing that one, and then once with no failure. */
+/**
+ * Runs `write` once for each of its statements, failing that one, and then once with no failure.
+ */
 async function injectEachFailure({ openStorage, write, readState }) {
   const failedRuns = [];
   for (let statementIndex = 0; ; statementIndex++) {
@@ -61,8 +63,9 @@ async function injectEachFailure({ openStorage, write, readState }) {
 function expectAllOrNothing({ oldState, newState, failedRuns }) {
   expect(newState).not.toEqual(oldState);
   expect(failedRuns.length).toBeGreaterThan(3);
-  for (const { status, state } of failedRuns)
+  for (const { status, state } of failedRuns) {
     expect(state).toEqual(status === 'rejected' ? oldState : newState);
+  }
 }
 
 test.each(Object.entries(WRITES))(

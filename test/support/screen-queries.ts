@@ -9,7 +9,10 @@ export function listHistoryLabels() {
   return listLabels(/, \d+:\d\d [ap]m$/);
 }
 
-/** Returns "category, amount, type and note" for each transaction row. FlashList recycles out of order. */
+/**
+ * Returns "category, amount, type and note" for each transaction row. FlashList recycles out of
+ * order.
+ */
 export function listTransactionLabels() {
   return listLabels(/\d, (Sale|Expense|Purchase)/).sort();
 }

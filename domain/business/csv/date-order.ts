@@ -51,8 +51,9 @@ export function createDateCellParser(
     const readings = dateIndex.get(cell);
     const date = readings?.[dateOrder];
     if (date) return validateTransactionDate(date, currentDate);
-    if (readings?.dayFirst ?? readings?.monthFirst)
+    if (readings?.dayFirst ?? readings?.monthFirst) {
       return rejectField(MIXED_ORDER_MESSAGES[dateOrder]);
+    }
     return rejectField('Use a real date, like 2026-03-31 or 31/03/2026');
   };
 }

@@ -66,8 +66,9 @@ export function findHeader(csvText: string): HeaderResult {
   for (const header of listCandidates(csvText)) {
     const candidateMissingColumns = listMissingColumns(header.columnNames);
     if (candidateMissingColumns.length === 0) return validateHeader(header);
-    if (candidateMissingColumns.length < missingColumns.length)
+    if (candidateMissingColumns.length < missingColumns.length) {
       missingColumns = candidateMissingColumns;
+    }
   }
   return createImportFailure({
     code: 'missingHeader',

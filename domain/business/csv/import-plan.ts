@@ -59,7 +59,8 @@ export async function createImportPlan(
     if (row.categoryName !== null) planCategory({ type: row.type, name: row.categoryName });
   }
 
-  // Exact matches go first, so that a similar row cannot take the transaction that another row equals.
+  // Exact matches go first, so that a similar row cannot take the transaction that another row
+  // equals.
   const unmatchedRows: ImportedRow[] = [];
   function matchBatch(batch: ImportedRow[]) {
     unmatchedRows.push(...batch.filter((row) => !duplicates.takeExactMatch(row)));

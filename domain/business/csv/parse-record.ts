@@ -79,8 +79,9 @@ function findStructureMessage(record: CsvRecord, header: CsvHeader): string | nu
   if (record.hasQuoteError) return 'A quotation mark (") is misplaced or never closed';
 
   const splitAmount = findSplitAmount(record, header);
-  if (splitAmount)
+  if (splitAmount) {
     return `“${splitAmount}” could be one amount or two cells. Write the amount with decimals and no comma, like 1250.00`;
+  }
 
   const hasExtraCells = record.cells
     .slice(header.columnNames.length)
@@ -97,8 +98,9 @@ export function parseRecord(
 ): { ok: true; row: ImportedRow } | ImportFailure {
   const { line } = record;
   const structureMessage = findStructureMessage(record, header);
-  if (structureMessage)
+  if (structureMessage) {
     return createImportFailure({ code: 'malformedRow', line, message: structureMessage });
+  }
 
   const readCell = (column: CsvColumn) => getCell(record, header.columnNames, column);
   const { input, errors } = combineFields({

@@ -49,8 +49,9 @@ export async function parseTransactionsCsv(
   options: ParseOptions,
 ): Promise<ParseResult> {
   const { currentDate, onProgress = () => undefined } = options;
-  if (csvText.includes('\uFFFD') || csvText.includes('\0'))
+  if (csvText.includes('\uFFFD') || csvText.includes('\0')) {
     return createImportFailure(NOT_UTF8_ERROR);
+  }
 
   const text = csvText.replace(/^\uFEFF/, '').trimEnd();
   const headerResult = findHeader(text);

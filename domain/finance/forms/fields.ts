@@ -62,8 +62,9 @@ export function parseMonths({ text, unit }: TenureValue, limits: MonthLimits): F
 
   const monthsPerUnit = unit === 'years' ? MONTHS_PER_YEAR : 1;
   const months = new Decimal(convertDigitsToNumber(digits)).times(monthsPerUnit).toNumber();
-  if (months < limits.minMonths || months > limits.maxMonths)
+  if (months < limits.minMonths || months > limits.maxMonths) {
     return rejectField(limits.rangeMessage);
+  }
   return Number.isInteger(months)
     ? acceptField(months)
     : rejectField(`Use whole months (this is ${months})`);

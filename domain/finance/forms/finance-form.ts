@@ -8,7 +8,10 @@ import type { Guard } from '@/domain/type-guards';
 export type FinanceForm<Values, Input, Result, Errors = FieldErrors<Input>> = {
   tool: FinanceTool;
   emptyValues: Values;
-  /** Checks the values stored in a history entry. They are a stored format: see docs/data-formats.md. */
+  /**
+   * Checks the values stored in a history entry. They are a stored format: see docs/data-
+   * formats.md.
+   */
   isValues: Guard<Values>;
   parseValues: (values: Values, format: NumberFormat) => FormResult<Input, Errors>;
   calculateResult: (input: Input) => Result;

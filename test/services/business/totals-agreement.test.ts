@@ -14,7 +14,10 @@ const anyOperation = fc.record({
   index: fc.nat(),
 });
 
-/** Applies `operation` to the database and to `model`, a plain array of the expected transactions. */
+/**
+ * Applies `operation` to the database and to `model`, a plain array of the expected
+ * transactions.
+ */
 async function applyOperation(storage, model, { kind, values, index }) {
   const modelIndex = index % model.length;
 
