@@ -23,7 +23,8 @@ function runWithAttachedFile(
     try {
       await runAtomically(executor, task);
     } finally {
-      await executor.runScript('DETACH DATABASE backup');
+      // A failed DETACH must not make a committed transaction look rolled back.
+      await executor.runScript('DETACH DATABASE backup').catch(() => undefined);
     }
   });
 }

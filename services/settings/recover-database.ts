@@ -7,8 +7,8 @@ import {
   openAppDatabase,
   type StorageServices,
 } from '@/services/app-database';
-import { BINARY_FILE_TYPE, type FileService } from '@/services/file-service';
-import { STAGED_FILE } from '@/services/settings/restore-backup';
+import { BINARY_FILE_TYPE, type FileService, type StoredFile } from '@/services/file-service';
+import { deleteObsoleteFiles, STAGED_FILE } from '@/services/settings/restore-backup';
 
 /** Shares the database and then its WAL, which holds the latest commits, when it has any. */
 export async function shareDatabaseFiles(files: FileService): Promise<void> {
@@ -16,6 +16,20 @@ export async function shareDatabaseFiles(files: FileService): Promise<void> {
 
   const walFile = listDatabaseFiles(files, DATABASE_FILE).find(({ name }) => name.endsWith('-wal'));
   if (walFile && files.getByteCount(walFile) > 0) await files.shareFile(walFile, BINARY_FILE_TYPE);
+}
+
+/** No database may exist yet. A failure leaves none. */
+async function createDatabaseFromBackup(services: StorageServices, onProgress: ProgressListener) {
+  const { files } = services;
+  try {
+    const database = await openAppDatabase(services);
+    await replaceRowsFromBackup(database, files.getPath(STAGED_FILE), onProgress).finally(
+      database.closeConnection,
+    );
+  } catch (error) {
+    deleteDatabaseFiles(files, DATABASE_FILE);
+    throw error;
+  }
 }
 
 /**
@@ -28,21 +42,18 @@ export async function restoreIntoNewDatabase(
 ): Promise<void> {
   const { files, clock } = services;
   const prefix = `damaged-${clock.getTimestamp()}-`;
-  const renames = listDatabaseFiles(files, DATABASE_FILE).map((original) => ({
-    original,
-    renamed: { ...original, name: prefix + original.name },
-  }));
-  for (const { original, renamed } of renames) await files.moveFile(original, renamed);
+  const renames: { original: StoredFile; renamed: StoredFile }[] = [];
 
   try {
-    const database = await openAppDatabase(services);
-    await replaceRowsFromBackup(database, files.getPath(STAGED_FILE), onProgress).finally(
-      database.closeConnection,
-    );
+    for (const original of listDatabaseFiles(files, DATABASE_FILE)) {
+      const renamed = { ...original, name: prefix + original.name };
+      await files.moveFile(original, renamed);
+      renames.push({ original, renamed });
+    }
+    await createDatabaseFromBackup(services, onProgress);
   } catch (error) {
-    deleteDatabaseFiles(files, DATABASE_FILE);
     for (const { original, renamed } of renames) await files.moveFile(renamed, original);
     throw error;
   }
-  deleteDatabaseFiles(files, STAGED_FILE);
+  deleteObsoleteFiles(files, [STAGED_FILE]);
 }

@@ -43,6 +43,15 @@ export function listUndoBackups(files: FileService): UndoBackup[] {
     .sort((left, right) => right.createdAt - left.createdAt);
 }
 
+/** Runs after the commit, so it never throws: a rejected restore means that nothing changed. */
+export function deleteObsoleteFiles(files: FileService, databaseFiles: StoredFile[]): void {
+  try {
+    for (const file of databaseFiles) deleteDatabaseFiles(files, file);
+  } catch {
+    // The next restore, or Delete all data, deletes what is left.
+  }
+}
+
 /** Copies `source` to STAGED_FILE and inspects it. A rejected copy is deleted. */
 export async function stageBackup(
   services: StorageServices,
@@ -82,8 +91,8 @@ export async function restoreStagedBackup(
     files.deleteFile(undoFile);
     throw error;
   }
-  deleteDatabaseFiles(files, STAGED_FILE);
-  for (const backup of earlierBackups) {
-    if (createdAt - backup.createdAt > UNDO_RETENTION_MS) files.deleteFile(backup.file);
-  }
+  const expiredBackups = earlierBackups.filter(
+    (backup) => createdAt - backup.createdAt > UNDO_RETENTION_MS,
+  );
+  deleteObsoleteFiles(files, [STAGED_FILE, ...expiredBackups.map(({ file }) => file)]);
 }

@@ -151,3 +151,15 @@ test('leaves no file when a backup fails', async () => {
 
   expect(storage.files.listFiles('cache')).toEqual([]);
 });
+
+test('reports a committed restore as done when its working copy cannot be deleted', async () => {
+  const storage = await openTestStorage();
+  await stageBytes(storage, await createBackupBytes([{}]));
+  jest.spyOn(storage.files, 'deleteFile').mockImplementation(() => {
+    throw new Error('File is busy');
+  });
+
+  await expect(
+    restoreStagedBackup(storage, DEFAULT_SETTINGS, ignoreProgress),
+  ).resolves.toBeUndefined();
+});
