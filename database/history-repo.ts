@@ -1,6 +1,11 @@
 import type { Database, SqlExecutor } from '@/database/connection';
 import type { RowIdentitySource } from '@/database/row-identity';
-import { combineConditions, createCondition, type SqlCondition } from '@/database/sql-condition';
+import {
+  combineConditions,
+  countMatchingRows,
+  createCondition,
+  type SqlCondition,
+} from '@/database/sql-condition';
 import { addDays, getDayStartTimestamp } from '@/domain/dates/iso-date';
 import type { HistoryEntry, HistoryEntryDraft } from '@/domain/history/history-entry';
 import type { HistoryFilter } from '@/domain/history/history-filter';
@@ -98,11 +103,8 @@ export function createHistoryRepo(database: Database, identity: RowIdentitySourc
   return {
     listEntries: (filter, page) => selectEntries(database, filter, page),
 
-    async countEntries(filter) {
-      const where = createHistoryCondition(filter);
-      const sql = `SELECT count(*) AS rowCount FROM history WHERE ${where.sql}`;
-      return (await database.selectRow<{ rowCount: number }>(sql, where.parameters)).rowCount;
-    },
+    countEntries: (filter) =>
+      countMatchingRows(database, 'history', createHistoryCondition(filter)),
 
     addEntry: (draft) => insertHistoryEntry(database, identity, draft),
 

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/database/connection';
-import { combineConditions, createCondition } from '@/database/sql-condition';
+import { combineConditions, countMatchingRows, createCondition } from '@/database/sql-condition';
 import { createTransactionCondition } from '@/database/transaction-filter';
 import type {
   Transaction,
@@ -79,16 +79,6 @@ export function selectTransactionPage(
   );
 }
 
-async function countTransactions(
-  executor: SqlExecutor,
-  filter: TransactionFilter,
-): Promise<number> {
-  const where = createTransactionCondition(filter);
-  const sql = `SELECT count(*) AS rowCount FROM transactions WHERE ${where.sql}`;
-  const { rowCount } = await executor.selectRow<{ rowCount: number }>(sql, where.parameters);
-  return rowCount;
-}
-
 type PageVisitor = { onPage: (page: Transaction[]) => void; onProgress: ProgressListener };
 
 /**
@@ -100,7 +90,11 @@ export async function scanTransactions(
   filter: TransactionFilter,
   { onPage, onProgress }: PageVisitor,
 ): Promise<number> {
-  const rowCount = await countTransactions(executor, filter);
+  const rowCount = await countMatchingRows(
+    executor,
+    'transactions',
+    createTransactionCondition(filter),
+  );
   let after: Transaction | undefined;
 
   for (let offset = 0; offset < rowCount; offset += BATCH_SIZE) {
